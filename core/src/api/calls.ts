@@ -1,0 +1,3 @@
+export const callsProblems = {} as const;
+
+export interface CallsEvents {}

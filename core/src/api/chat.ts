@@ -1,0 +1,3 @@
+export const chatProblems = {} as const;
+
+export interface ChatEvents {}

@@ -1,0 +1,3 @@
+export const feedProblems = {} as const;
+
+export interface FeedEvents {}

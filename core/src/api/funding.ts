@@ -1,0 +1,1 @@
+export const fundingProblems = {} as const;

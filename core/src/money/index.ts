@@ -1,0 +1,1 @@
+export const MAX_AMOUNT_MINOR = 999_999_999_999;
