@@ -8,6 +8,11 @@ export const approvalProblems = {
   wrong_pin: 403,
   pin_locked: 423,
   bad_signature: 403,
+  pin_required: 403,
+  recovery_required: 403,
+  wrong_recovery_code: 403,
+  frozen_by_operator: 403,
+  hold_not_cancellable: 409,
 } as const;
 
 export const PIN_LENGTH = 6;
@@ -45,6 +50,9 @@ export function textToSign(terms: PaymentTerms): string {
 
 export const pinRequestSchema = z.object({pin: pinSchema});
 export const recoveryCodeSchema = z.object({recoveryCode: z.string()});
+export const changePinSchema = z.object({pin: pinSchema, newPin: pinSchema});
+export const recoveryRequestSchema = z.object({recoveryCode: z.string().min(1).max(100)});
+export const resetPinSchema = recoveryRequestSchema.extend({pin: pinSchema});
 export const deviceKeyRequestSchema = z.object({publicKey: z.string().max(1400), pin: pinSchema});
 
 export const securityStatusSchema = z.object({
@@ -54,8 +62,21 @@ export const securityStatusSchema = z.object({
   recoveryCodeSaved: z.boolean(),
   hasDeviceKey: z.boolean().describe('This sign-in has enrolled a biometric key'),
   frozen: z.boolean(),
+  frozenByOperator: z.boolean(),
   holdUntil: instantSchema.nullable(),
+  canCancelHold: z.boolean().describe('A later sign-in set the first PIN; this one may undo that'),
+  recoveryRequired: z.boolean().describe('This sign-in may not try a PIN before the recovery code'),
 });
 export type SecurityStatus = z.infer<typeof securityStatusSchema>;
 
-export interface ApprovalEvents {}
+export const securityNoticeSchema = z.object({
+  id: z.string(),
+  kind: z.enum(['new_device', 'first_pin_hold', 'pin_changed', 'passkey_added', 'frozen']),
+  deviceLabel: z.string().describe('The device that did it; empty when it gave no name'),
+  createdAt: instantSchema,
+});
+export type SecurityNotice = z.infer<typeof securityNoticeSchema>;
+
+export interface ApprovalEvents {
+  'security:notice': SecurityNotice;
+}

@@ -1,7 +1,12 @@
 import {z} from 'zod';
 import {countrySchema, instantSchema, languageSchema, lineSchema} from './common';
 
-export const peopleProblems = {handle_taken: 409, profile_required: 403} as const;
+export const peopleProblems = {
+  handle_taken: 409,
+  profile_required: 403,
+  balance_not_zero: 409,
+  payment_pending: 409,
+} as const;
 
 export const handleSchema = z
   .string()
