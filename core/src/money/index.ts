@@ -1,1 +1,3 @@
-export const MAX_AMOUNT_MINOR = 999_999_999_999;
+export * from './decimal';
+export * from './read';
+export * from './show';

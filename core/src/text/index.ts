@@ -1,1 +1,2 @@
-export {};
+export * from './fold';
+export * from './typed';
