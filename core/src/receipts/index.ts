@@ -1,1 +1,4 @@
-export {};
+export * from './document';
+export * from './receipt';
+export * from './reference';
+export {RECEIPT_WORDS} from './words';
