@@ -1,0 +1,3 @@
+import type {AppFeature} from '@navigation/routes';
+
+export const callsFeature: AppFeature = {};

@@ -1,0 +1,3 @@
+import type {funding as english} from '../en/funding';
+
+export const funding: typeof english = {problems: {}};
