@@ -127,21 +127,32 @@ test('a failed item waits for Retry, also after a restart', async () => {
   expect([attempts, shown()]).toEqual([['a'], []]);
 });
 
-test('attempts that meet a lost connection use no retries', async () => {
+test('attempts made before a lost connection is noticed use no retries', async () => {
   const {outbox, network, add, attempts, shown} = await start({send: failing('a')});
   network.reachable = false;
   await add('a');
-  for (let outage = 0; outage < 9; outage++) {
-    await pass(3_600_000);
-    outbox.setOnline(true);
-  }
+  await pass(30_000);
+  outbox.setOnline(false);
   await pass(3_600_000);
-  expect([attempts.length, shown()]).toEqual([10, ['a pending']]);
+  expect([attempts.length, shown()]).toEqual([11, ['a pending']]);
 
   network.reachable = true;
   outbox.setOnline(true);
   await pass(60_000);
-  expect([attempts.length, shown()]).toEqual([14, ['a failed']]);
+  expect([attempts.length, shown()]).toEqual([15, ['a failed']]);
+});
+
+test('attempts cut short by a passing outage use no retries', async () => {
+  const app = await start({
+    send: async () => {
+      app.outbox.setOnline(false);
+      app.outbox.setOnline(true);
+      throw new Error('connection lost');
+    },
+  });
+  await app.add('a');
+  await pass(30_000);
+  expect([app.attempts.length, app.shown()]).toEqual([11, ['a pending']]);
 });
 
 test('a rate limit is waited out', async () => {

@@ -136,9 +136,10 @@ export class Outbox {
       await this.release(await run.queue.remove(row));
     } catch (error) {
       const problem = this.network.problemOf(error);
-      if (!problem && !(await this.network.checkOnline())) this.setOnline(false);
+      const wasOnline =
+        problem !== null || (this.outages === outagesBefore && (await this.network.checkOnline()));
       if (this.run !== run) return;
-      const {change, waitMs} = setbackOf(row, problem, this.outages === outagesBefore);
+      const {change, waitMs} = setbackOf(row, problem, wasOnline);
       if (waitMs > 0) this.wait(run, row.id, waitMs);
       await run.queue.amend(row, change);
     } finally {

@@ -2,6 +2,7 @@ import type {ProblemDocument} from '@amps/core';
 import type {Row} from './rows';
 
 const RETRY_DELAYS_MS = [1000, 3000, 9000];
+const OUTAGE_DELAY_MS = 3000;
 const RATE_LIMIT_DELAY_MS = 15_000;
 
 interface Setback {
@@ -15,7 +16,7 @@ export function setbackOf(row: Row, problem: ProblemDocument | null, wasOnline: 
   if (problem && problem.status < 500 && problem.status !== 401) {
     return {change: {state: 'refused', problem}, waitMs: 0};
   }
-  if (!problem && !wasOnline) return {change: {}, waitMs: 0};
+  if (!wasOnline) return {change: {}, waitMs: OUTAGE_DELAY_MS};
 
   const waitMs = RETRY_DELAYS_MS[row.failures];
   if (waitMs === undefined) return {change: {state: 'failed', problem}, waitMs: 0};
