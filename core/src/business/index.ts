@@ -1,1 +1,6 @@
-export {};
+export * from './categories';
+export * from './checklist';
+export * from './invoiceStates';
+export * from './contactPhone';
+export * from './invoiceHtml';
+export * from './invoiceWords';
