@@ -56,6 +56,7 @@ export async function startMailServer() {
   const messages: {to: string[]; raw: string}[] = [];
   const server = new SMTPServer({
     allowInsecureAuth: true,
+    disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onAuth({username, password}, _session, done) {

@@ -13,6 +13,7 @@ export const approvalProblems = {
   wrong_recovery_code: 403,
   frozen_by_operator: 403,
   hold_not_cancellable: 409,
+  older_device_protected: 403,
 } as const;
 
 export const PIN_LENGTH = 6;
