@@ -28,11 +28,15 @@ interface Exchange {
 
 const HTTP_HEADERS = ['accept', 'authorization', 'content-type'];
 
+/** OpenAPI 3.0 marks a minimum as exclusive with a flag, where JSON Schema wants the number. */
+function withNumericBound(node: unknown) {
+  if (typeof node !== 'object' || node === null || !('exclusiveMinimum' in node)) return node;
+  const {exclusiveMinimum, ...rest} = node as {exclusiveMinimum: boolean; minimum: number};
+  return exclusiveMinimum ? {...rest, exclusiveMinimum: rest.minimum} : rest;
+}
+
 function loadStandard(file: string) {
-  // OpenAPI 3.0 writes an inclusive bound as `exclusiveMinimum: false`, which JSON Schema omits.
-  const document = parse(readFileSync(file, 'utf8'), (key, value) =>
-    String(key).startsWith('exclusive') && value === false ? undefined : value,
-  );
+  const document = parse(readFileSync(file, 'utf8'), (_key, value) => withNumericBound(value));
   const paths: Record<string, PathItem> = document.paths;
   // Text arrives as strings only in addresses and headers, so only there may types be coerced.
   const [strict, coercing] = [false, true].map(coerceTypes =>
