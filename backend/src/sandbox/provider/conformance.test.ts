@@ -60,8 +60,12 @@ function loadStandard(file: string) {
   const bodyFaults = (node: object, body: unknown) =>
     faultsOf(resolve<Content>(node).content!['application/json'].schema, body);
 
+  const mostLiteralFirst = Object.entries(paths).sort(
+    ([a], [b]) => a.split('{').length - b.split('{').length,
+  );
+
   function match(path: string, method: 'get' | 'post') {
-    for (const [template, item] of Object.entries(paths)) {
+    for (const [template, item] of mostLiteralFirst) {
       const pattern = new RegExp(`^${template.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
       const found = pattern.exec(path);
       const operation = item[method];
