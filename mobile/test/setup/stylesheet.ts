@@ -1,0 +1,2 @@
+// Stands in for global.css, which only Metro and Vite can compile.
+export {};
