@@ -14,9 +14,13 @@ export interface SendParams {
 
 export interface InvoiceEditorParams {
   invoiceId?: string;
-  proposal?: {
-    customerName: string;
-    items: {description: string; quantity: string; unitPriceMinor: number}[];
+  customerId?: string;
+  prefill?: {
+    customerName?: string;
+    items?: {description: string; quantity: string; unitPriceMinor: number}[];
+    taxRatePct?: string;
+    dueDate?: string;
+    notes?: string;
   };
 }
 
@@ -34,6 +38,7 @@ export interface RouteParams {
   InvoiceDetail: {invoiceId: string};
   PayInvoice: {invoiceId: string};
   Records: undefined;
+  Compose: {asBusiness?: boolean} | undefined;
   Settings: undefined;
 }
 

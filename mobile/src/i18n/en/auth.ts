@@ -7,7 +7,7 @@ export const auth = {
     missing: 'Enter your phone number or e-mail.',
     needsCountry: 'Choose the country of your number.',
     passkey: 'Sign in with a passkey',
-    passkeyFailed: 'The passkey did not work. Sign in with a code instead.',
+    suggestion: 'Did you mean {{phone}}? Numbers in this country have changed.',
     signedOut: 'You were signed out. Sign in again to carry on.',
     language: 'Language',
   },
@@ -42,6 +42,10 @@ export const auth = {
     confirm: 'Sign out',
   },
   problems: {
+    bad_passkey: 'The passkey did not work. Sign in with a code instead.',
+    channel_unavailable:
+      'We cannot send a code there. Use e-mail instead of a number, or the other way round.',
+    code_not_sent: 'The code could not be sent. Try again in a moment.',
     invalid_identifier: 'Enter a mobile number from the chosen country, or an e-mail address.',
     wrong_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
     handle_taken: 'Someone already has this handle. Try another.',

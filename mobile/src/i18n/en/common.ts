@@ -21,6 +21,7 @@ export const common = {
   settings: 'Settings',
   choose: 'Choose',
   clearSearch: 'Clear search',
+  reconnect: 'Reconnect',
   offline: "You're offline",
   needsConnection: 'This needs a connection.',
   unreachable: 'Amps is slow to answer',

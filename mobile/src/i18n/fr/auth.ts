@@ -9,7 +9,7 @@ export const auth: typeof english = {
     missing: 'Saisissez votre numéro de téléphone ou votre e-mail.',
     needsCountry: 'Choisissez le pays de votre numéro.',
     passkey: 'Utiliser une clé d’accès',
-    passkeyFailed: 'La clé d’accès n’a pas fonctionné. Connectez-vous avec un code.',
+    suggestion: 'Vouliez-vous dire {{phone}} ? La numérotation de ce pays a changé.',
     signedOut: 'Votre session a pris fin. Reconnectez-vous pour continuer.',
     language: 'Langue',
   },
@@ -46,6 +46,10 @@ export const auth: typeof english = {
     confirm: 'Se déconnecter',
   },
   problems: {
+    bad_passkey: 'La clé d’accès n’a pas fonctionné. Connectez-vous avec un code.',
+    channel_unavailable:
+      'Nous ne pouvons pas y envoyer de code. Utilisez un e-mail au lieu d’un numéro, ou l’inverse.',
+    code_not_sent: 'Le code n’a pas pu être envoyé. Réessayez dans un instant.',
     invalid_identifier: 'Saisissez un numéro de mobile du pays choisi, ou une adresse e-mail.',
     wrong_code: 'Ce code est incorrect ou a expiré. Vérifiez-le ou demandez-en un nouveau.',
     handle_taken: 'Ce pseudo est déjà pris. Essayez-en un autre.',

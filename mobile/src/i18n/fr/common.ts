@@ -23,6 +23,7 @@ export const common: typeof english = {
   settings: 'Réglages',
   choose: 'Choisir',
   clearSearch: 'Effacer la recherche',
+  reconnect: 'Reconnecter',
   offline: 'Vous êtes hors ligne',
   needsConnection: 'Une connexion est nécessaire.',
   unreachable: 'Amps tarde à répondre',

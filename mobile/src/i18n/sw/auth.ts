@@ -9,7 +9,7 @@ export const auth: typeof english = {
     missing: 'Weka namba yako ya simu au barua pepe.',
     needsCountry: 'Chagua nchi ya namba yako.',
     passkey: 'Ingia kwa ufunguo wa siri',
-    passkeyFailed: 'Ufunguo wa siri haukufanya kazi. Ingia kwa msimbo.',
+    suggestion: 'Ulimaanisha {{phone}}? Namba za nchi hii zimebadilika.',
     signedOut: 'Umetolewa kwenye akaunti. Ingia tena ili kuendelea.',
     language: 'Lugha',
   },
@@ -44,6 +44,10 @@ export const auth: typeof english = {
     confirm: 'Toka',
   },
   problems: {
+    bad_passkey: 'Ufunguo wa siri haukufanya kazi. Ingia kwa msimbo.',
+    channel_unavailable:
+      'Hatuwezi kutuma msimbo huko. Tumia barua pepe badala ya namba, au kinyume chake.',
+    code_not_sent: 'Msimbo haukuweza kutumwa. Jaribu tena baada ya muda mfupi.',
     invalid_identifier: 'Weka namba ya simu ya mkononi ya nchi uliyochagua, au barua pepe.',
     wrong_code: 'Msimbo huo si sahihi au umeisha muda. Ukague, au uombe mpya.',
     handle_taken: 'Jina hili tayari linatumika. Jaribu lingine.',

@@ -23,6 +23,7 @@ export const common: typeof english = {
   settings: 'Mipangilio',
   choose: 'Chagua',
   clearSearch: 'Futa utafutaji',
+  reconnect: 'Unganisha',
   offline: 'Huna mtandao',
   needsConnection: 'Hii inahitaji mtandao.',
   unreachable: 'Amps inachelewa kujibu',

@@ -1,0 +1,74 @@
+import type {Page} from '@amps/core';
+import {
+  QueryClient,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {api} from './client';
+import {isRefusal} from './errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `persist` keeps the query on disk for this user. */
+    queryMeta: {persist?: boolean};
+  }
+}
+
+const RETRIES = 2;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      gcTime: 24 * 60 * 60 * 1000,
+      retry: (failures, error) => failures < RETRIES && !isRefusal(error),
+    },
+    // By default a mutation made offline fires by itself on reconnect, which must never move money.
+    mutations: {networkMode: 'always', retry: 0, gcTime: 0},
+  },
+});
+
+export type Pages<Item> = InfiniteData<Page<Item>>;
+
+interface PagedQueryOptions {
+  queryKey: QueryKey;
+  path: string;
+  params?: object;
+  persist?: boolean;
+  enabled?: boolean;
+}
+
+export function usePagedQuery<Item>({
+  queryKey,
+  path,
+  params,
+  persist,
+  enabled,
+}: PagedQueryOptions): UseInfiniteQueryResult<Pages<Item>> & {items: Item[]} {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({pageParam, signal}) =>
+      api.get<Page<Item>>(path, {...params, cursor: pageParam ?? undefined}, {signal}),
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    meta: {persist},
+    enabled,
+  });
+  const items = useMemo(() => query.data?.pages.flatMap(page => page.items) ?? [], [query.data]);
+  return {...query, items};
+}
+
+/** Edits each page of a cached list, for `setQueryData`. */
+export function mapPages<Item>(
+  data: Pages<Item> | undefined,
+  change: (items: Item[], pageIndex: number) => Item[],
+): Pages<Item> | undefined {
+  return (
+    data && {
+      ...data,
+      pages: data.pages.map((page, index) => ({...page, items: change(page.items, index)})),
+    }
+  );
+}

@@ -1,0 +1,3 @@
+export {Chips} from './Chips';
+export {DateRange} from './DateRange';
+export {SearchBar} from './SearchBar';

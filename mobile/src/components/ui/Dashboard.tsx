@@ -1,0 +1,58 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {Card} from './Card';
+import {IconDisc, type IconType} from './Icon';
+import {Text} from './Text';
+import type {StatusTone} from './tones';
+
+interface HeroProps {
+  label: string;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function Hero({label, action, children}: HeroProps): ReactElement {
+  return (
+    <View className="gap-1 rounded-hero bg-hero p-5">
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="overline" tone="on-hero-muted" className="shrink">
+          {label}
+        </Text>
+        {action ? <View className="-my-3 -mr-2">{action}</View> : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface TileProps {
+  label: string;
+  value?: string;
+  children?: ReactNode;
+  icon?: IconType;
+  tone?: StatusTone;
+  onPress?: () => void;
+}
+
+/** Two fit side by side in a wrapping row. */
+export function Tile({label, value, children, icon, tone, onPress}: TileProps): ReactElement {
+  return (
+    <Card onPress={onPress} className="grow basis-[45%] gap-1">
+      {icon && (
+        <View className="mb-1">
+          <IconDisc icon={icon} tone={tone} size={36} />
+        </View>
+      )}
+      <Text variant="label" tone={value || children ? 'muted' : 'ink'}>
+        {label}
+      </Text>
+      {value ? (
+        <Text weight="bold" tabular>
+          {value}
+        </Text>
+      ) : (
+        children
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import X from 'lucide-react-native/icons/x';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+interface SheetProps {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  children: ReactNode;
+  footer?: ReactNode;
+  dismissable?: boolean;
+  /** iOS shows one modal at a time, so open the next one from here. */
+  onHidden?: () => void;
+}
+
+export function Sheet({
+  visible,
+  onClose,
+  title,
+  children,
+  footer,
+  dismissable = true,
+  onHidden,
+}: SheetProps): ReactElement {
+  const {t} = useTranslation();
+  const {top, bottom} = useSafeAreaInsets();
+  const dismiss = dismissable ? onClose : () => undefined;
+  return (
+    <Modal
+      isVisible={visible}
+      aria-label={title}
+      onBackdropPress={dismiss}
+      onBackButtonPress={dismiss}
+      onModalHide={() => onHidden?.()}
+      animationInTiming={200}
+      animationOutTiming={150}
+      backdropOpacity={0.55}
+      statusBarTranslucent
+      style={[styles.modal, {paddingTop: top + 16}]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.shrink}>
+        <View
+          className="w-full max-w-phone shrink self-center rounded-t-hero bg-card"
+          style={{paddingBottom: bottom}}>
+          <View className="mt-2 h-1 w-10 self-center rounded-full bg-line" />
+          <View className="min-h-11 flex-row items-center pl-5 pr-2">
+            <Text variant="heading" className="flex-1">
+              {title}
+            </Text>
+            {dismissable && (
+              <IconButton icon={X} tone="muted" label={t('close')} onPress={onClose} />
+            )}
+          </View>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.shrink}>
+            <View className="gap-3 px-5 pb-4 pt-1">{children}</View>
+          </ScrollView>
+          {footer ? <View className="gap-2 px-5 pb-4 pt-1">{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: {margin: 0, justifyContent: 'flex-end'},
+  shrink: {flexGrow: 0, flexShrink: 1},
+});

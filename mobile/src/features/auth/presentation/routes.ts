@@ -1,0 +1,1 @@
+export type SignInRoutes = {Welcome: undefined; Code: {identifier: string}};

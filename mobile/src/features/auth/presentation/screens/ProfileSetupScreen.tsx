@@ -1,0 +1,17 @@
+import {Button, Screen, Text} from '@components/ui';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {signOut} from '../../data/signOut';
+import {ProfileForm} from '../components/ProfileForm';
+
+export function ProfileSetupScreen(): ReactElement {
+  const {t} = useTranslation('auth');
+  const {t: common} = useTranslation();
+  return (
+    <Screen title={t('profile.title')}>
+      <Text tone="muted">{t('profile.purpose')}</Text>
+      <ProfileForm submitLabel={common('save')} />
+      <Button label={t('profile.otherAccount')} variant="ghost" onPress={signOut} />
+    </Screen>
+  );
+}

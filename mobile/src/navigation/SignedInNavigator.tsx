@@ -1,0 +1,42 @@
+import {keepSocketConnected} from '@api';
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useEffect, type ComponentType, type ReactElement} from 'react';
+import {FEATURES, TAB_FEATURES} from './features';
+import {TabBar} from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const SCREENS = FEATURES.flatMap(feature => Object.entries(feature.screens ?? {})) as [
+  string,
+  ComponentType,
+][];
+const BACKGROUND = FEATURES.flatMap(feature => feature.background ?? []);
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{headerShown: false}}>
+      {Object.entries(TAB_FEATURES).map(
+        ([name, {tab}]) => tab && <Tab.Screen key={name} name={name} component={tab.screen} />,
+      )}
+    </Tab.Navigator>
+  );
+}
+
+export function SignedInNavigator(): ReactElement {
+  useEffect(() => keepSocketConnected(), []);
+  return (
+    <>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {SCREENS.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+      {BACKGROUND.map((Duty, index) => (
+        <Duty key={index} />
+      ))}
+    </>
+  );
+}
