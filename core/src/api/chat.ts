@@ -69,6 +69,7 @@ export const messageSchema = z.object({
   refId: z.string().nullable().describe('The transaction, invoice or call that it is about'),
   payment: paymentCardSchema.nullable().describe('On a payment card, and on a text about one'),
   details: messageDetailsSchema.nullable().describe('Facts of an image, an invoice or a call'),
+  silent: z.boolean().describe('It does not count as unread, like the entry of an answered call'),
   status: z.enum(MESSAGE_STATUSES),
   clientId: z.string(),
   createdAt: instantSchema,
@@ -92,16 +93,25 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
+export function previewOf(message: Message | null): string {
+  return Array.from(message?.body?.replace(/\s+/g, ' ') ?? '')
+    .slice(0, 100)
+    .join('');
+}
+
 export const openConversationSchema = z.object({userId: idSchema});
 
 const seqSchema = z.coerce.number().int().min(0).max(2_147_483_647);
 
 export const messagesQuerySchema = pageQuerySchema.extend({
+  cursor: seqSchema.optional().describe("The last page's `nextCursor`: a message's number"),
   after: seqSchema
     .optional()
     .describe('Catch up: messages after this number, oldest first. Otherwise newest first.'),
 });
 export type MessagesQuery = z.infer<typeof messagesQuerySchema>;
+
+export const blockRequestSchema = z.object({blocked: z.boolean()});
 
 export const messageParamsSchema = z.object({id: idSchema, seq: seqSchema});
 
