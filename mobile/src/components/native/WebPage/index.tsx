@@ -38,7 +38,8 @@ export function WebPage(props: WebPageProps): ReactElement {
       }}
       onLoad={onLoad}
       onError={onError}
-      onHttpError={onError}
+      // Our server answers a refusal with a whole page that explains it.
+      onHttpError={({nativeEvent}) => nativeEvent.statusCode >= 500 && onError?.()}
       onRenderProcessGone={onError}
       onContentProcessDidTerminate={onError}
     />

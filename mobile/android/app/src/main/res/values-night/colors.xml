@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#020617</color>
+</resources>
