@@ -29,8 +29,8 @@ export interface RouteParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Send: SendParams | undefined;
   Receipt: {transactionId: string};
-  AddMoney: undefined;
-  Withdraw: undefined;
+  AddMoney: {currency?: string} | undefined;
+  Withdraw: {currency?: string} | undefined;
   Conversation: {conversationId: string};
   FindPeople: undefined;
   Call: {callId: string};

@@ -24,7 +24,7 @@ function bind<Props>(Input: ComponentType<Props>, typed: boolean): BoundField<Pr
       value: field.value ?? '',
       onChange: field.onChange,
     };
-    return <Input {...(props as Props & object)} />;
+    return <Input {...(props as unknown as Props & object)} />;
   };
 }
 

@@ -25,14 +25,23 @@ interface NoticeProps {
   tone?: StatusTone;
   icon?: IconType;
   action?: Action;
+  /** Turn off for text that keeps changing, such as a countdown. */
+  live?: boolean;
 }
 
-export function Notice({message, title, tone = 'accent', icon, action}: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  title,
+  tone = 'accent',
+  icon,
+  action,
+  live = true,
+}: NoticeProps): ReactElement {
   const {ground, text} = STATUS_TONES[tone];
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={live && tone === 'danger' ? 'alert' : undefined}
+      aria-live={live ? 'polite' : undefined}
       className={`flex-row gap-3 rounded-control p-3 ${ground}`}>
       <Icon icon={icon ?? ICONS[tone]} tone={text} size={20} />
       <View className="flex-1 gap-1">

@@ -1,5 +1,5 @@
 export {Avatar} from './Avatar';
-export {Button} from './Button';
+export {Button, type Action} from './Button';
 export {Card, Section} from './Card';
 export {CodeBoxes} from './CodeBoxes';
 export {confirm, ConfirmHost} from './Confirm';
