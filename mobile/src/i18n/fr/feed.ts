@@ -1,3 +1,60 @@
 import type {feed as english} from '../en/feed';
 
-export const feed: typeof english = {problems: {}};
+export const feed: typeof english = {
+  title: 'Actus',
+  write: 'Écrire',
+  newPosts: 'Voir les nouveautés',
+  empty: {
+    title: 'Rien pour l’instant',
+    message: 'Suivez des personnes et des entreprises pour voir leurs publications.',
+  },
+  business: 'Entreprise',
+  like: 'J’aime',
+  unlike: 'Je n’aime plus',
+  likes_one: '{{count}} j’aime',
+  likes_other: '{{count}} j’aime',
+  photo: 'Photo {{position}} de {{name}}',
+  deletePost: {
+    action: 'Supprimer la publication',
+    title: 'Supprimer cette publication ?',
+    message: 'Elle sera retirée pour tout le monde.',
+    done: 'Publication supprimée',
+  },
+  accounts: {
+    title: 'Comptes à suivre',
+    search: 'Pseudo ou numéro',
+    show: 'Afficher',
+    suggested: 'Suggestions',
+    following: 'Suivis',
+    follow: 'Suivre',
+    followName: 'Suivre {{name}}',
+    unfollowName: 'Suivis : {{name}}. Ne plus suivre',
+    noSuggestions: 'Pas encore de suggestions',
+    noFollows: 'Vous ne suivez personne',
+    noMatch: 'Aucun résultat',
+    searchHint: 'Cherchez par pseudo ou par numéro de téléphone complet.',
+  },
+  compose: {
+    title: 'Nouvelle publication',
+    text: 'Quoi de neuf ?',
+    postAs: 'Publier en tant que',
+    left_one: '{{count}} caractère restant',
+    left_other: '{{count}} caractères restants',
+    over_one: '{{count}} caractère en trop',
+    over_other: '{{count}} caractères en trop',
+    empty: 'Écrivez quelque chose ou ajoutez une photo.',
+    addPhotos: 'Ajouter des photos ({{added}} sur {{most}})',
+    photo: 'Photo {{position}}',
+    removePhoto: 'Retirer la photo {{position}}',
+    audience: 'Tout le monde sur Amps peut vous suivre et voir ceci.',
+    offline: 'Vous pourrez publier au retour de la connexion.',
+    submit: 'Publier',
+    done: 'Publié',
+  },
+  problems: {
+    self_follow: 'Vos propres publications sont toujours dans vos actus.',
+    follow_limit: 'Vous suivez le nombre maximal de comptes. Retirez-en un d’abord.',
+    post_limit:
+      'Vous avez beaucoup publié depuis une heure. Vous pourrez recommencer à {{retryAt}}.',
+  },
+};
