@@ -1,0 +1,106 @@
+import {currencyOf, decimalMarkOf} from '@amps/core';
+import {Chips} from '@components/filters';
+import {readAmount} from '@components/form';
+import {IconButton, Text, toast} from '@components/ui';
+import {clipboard} from '@services/clipboard';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {typedFigure, withSymbol} from '../../domain/keypad';
+import type {AmountEntryState} from '../hooks/useAmountEntry';
+import {HiddenInput} from './HiddenInput';
+import {Keypad} from './Keypad';
+
+const LONG_FIGURE = 11;
+
+interface AmountEntryProps {
+  entry: AmountEntryState;
+  hint?: string;
+  error?: string;
+  /** Shown between the figure and the keys. */
+  children?: ReactNode;
+}
+
+export function AmountEntry({entry, hint, error, children}: AmountEntryProps): ReactElement {
+  const {t} = useTranslation('payments');
+  const {text, currency, locale, press, replace} = entry;
+  const isZero = /^[0.,\s]*$/.test(text);
+  const reading = isZero ? null : readAmount(text, currency);
+  const problem = reading && !reading.ok ? reading.message : error;
+  const figure = typedFigure(text, entry);
+  const corner =
+    currencyOf(currency).exponent === 0
+      ? {label: '00', onPress: () => press('00')}
+      : {label: t('keys.decimal'), face: decimalMarkOf(locale), onPress: () => press('decimal')};
+
+  async function paste(): Promise<void> {
+    const pasted = await clipboard.paste().catch(() => '');
+    if (pasted.trim()) replace(pasted);
+    else toast(t('amount.nothingToPaste'));
+  }
+
+  return (
+    <View className="grow gap-3">
+      <View className="grow justify-center gap-1">
+        <View className="flex-row items-center pl-11">
+          <View className="min-h-14 flex-1 justify-center">
+            <View aria-hidden testID="amount-figure">
+              <Text
+                variant={figure.length > LONG_FIGURE ? 'title' : 'display'}
+                role={undefined}
+                tone={problem ? 'danger' : isZero ? 'muted' : 'ink'}
+                numberOfLines={2}
+                tabular
+                className="text-center">
+                {isZero || entry.minor > 0 ? withSymbol(figure, entry) : figure}
+              </Text>
+            </View>
+            <HiddenInput
+              aria-label={t('amount.label')}
+              aria-invalid={Boolean(problem)}
+              value={text}
+              onChangeText={replace}
+              selectTextOnFocus
+            />
+          </View>
+          <IconButton
+            icon={ClipboardPaste}
+            tone="muted"
+            label={t('amount.paste')}
+            onPress={paste}
+          />
+        </View>
+        <Text
+          role={problem ? 'alert' : undefined}
+          variant="label"
+          weight="regular"
+          tone={problem ? 'danger' : 'muted'}
+          className="text-center">
+          {problem ?? hint}
+        </Text>
+      </View>
+      {children}
+      <Keypad
+        testID="amount-pad"
+        corner={corner}
+        onDigit={press}
+        onErase={() => press('erase')}
+        onClear={() => replace('')}
+      />
+    </View>
+  );
+}
+
+interface CurrencyChipsProps {
+  currencies: string[];
+  value: string;
+  onChange: (currency: string) => void;
+}
+
+export function CurrencyChips({currencies, ...choice}: CurrencyChipsProps): ReactElement | null {
+  const {t} = useTranslation('payments');
+  if (currencies.length < 2) return null;
+  const options = currencies.map(currency => ({value: currency, label: currency}));
+  return <Chips label={t('amount.currency')} options={options} {...choice} />;
+}

@@ -1,0 +1,146 @@
+import type {ProblemDocument, Transaction} from '@amps/core';
+import {ApiError, errorText} from '@api';
+import {Button, Notice, Sheet} from '@components/ui';
+import {useOnline} from '@services/connectivity';
+import {useEffect, useEffectEvent, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IntentNotSaved} from '../../data/intents';
+import {useSecurityStatus} from '../../data/security';
+import {paymentBlock} from '../../domain/blocks';
+import type {Intent} from '../../domain/order';
+import {isOutcome} from '../../domain/progress';
+import {usePaymentFlow} from '../hooks/usePaymentFlow';
+import {BlockNotice} from './BlockNotice';
+import {PaymentPin} from './PaymentPin';
+import {PaymentProgress} from './PaymentProgress';
+import {PaymentReview, type ReviewDetails} from './PaymentReview';
+
+export interface PaymentHandlers {
+  onClose: () => void;
+  /** The server has the payment, though a provider may still have to complete it. */
+  onPaid: (transaction: Transaction) => void;
+  onRefused?: (problem: ProblemDocument) => void;
+}
+
+interface IntentSheetProps extends PaymentHandlers, ReviewDetails {
+  intent: Intent;
+  visible: boolean;
+  /** She asked for a new payment, and is shown the same one that she had already started. */
+  isRepeat?: boolean;
+}
+
+/** Takes one intent from its review, through approval, to its outcome. */
+export function IntentSheet(props: IntentSheetProps): ReactElement {
+  const {intent, visible, isRepeat, onClose, onPaid, onRefused, ...details} = props;
+  const {order} = intent;
+  const {t} = useTranslation('payments');
+  const {t: tc} = useTranslation();
+  const online = useOnline();
+  const status = useSecurityStatus().data;
+  const flow = usePaymentFlow(intent, visible);
+  const {progress, error} = flow;
+
+  const paid = progress?.state === 'paid' ? progress.transaction : undefined;
+  const done = isRepeat ? undefined : paid;
+  const reportPaid = useEffectEvent(onPaid);
+  useEffect(() => {
+    if (visible && done) reportPaid(done);
+  }, [done, visible]);
+
+  const refusal = error instanceof ApiError ? error.problem : undefined;
+  const problem = progress?.state === 'refused' ? progress.problem : refusal;
+  const reportRefused = useEffectEvent((refused: ProblemDocument) => onRefused?.(refused));
+  useEffect(() => {
+    if (visible && problem) reportRefused(problem);
+  }, [problem, visible]);
+
+  const block = status && paymentBlock(status, order.action);
+  const canApprove = online && !block;
+  const isOpen = !progress || !isOutcome(progress);
+  const obstacles = isOpen && (
+    <>
+      {block && <BlockNotice block={block} onLeave={onClose} />}
+      {error ? (
+        <Notice
+          tone="danger"
+          message={error instanceof IntentNotSaved ? t('review.notSaved') : errorText(error)}
+        />
+      ) : null}
+      {!online && !progress && <Notice tone="warning" message={t('review.offline')} />}
+    </>
+  );
+
+  function step(): {title: string; body: ReactNode; footer?: ReactNode} {
+    // Offline, the pad gives way to the review, so that no PIN is typed in vain.
+    if (flow.pinStep && isOpen && (online || progress?.state === 'sending')) {
+      return {
+        title: progress?.state === 'sending' ? t('progress.sending') : t(`titles.${order.action}`),
+        body: <PaymentPin order={order} flow={flow} onLeave={onClose} />,
+      };
+    }
+    if (!progress) {
+      return {
+        title: t(`titles.${order.action}`),
+        body: (
+          <>
+            {obstacles}
+            <PaymentReview order={order} {...details} />
+          </>
+        ),
+        footer: (
+          <Button
+            label={t('review.confirm')}
+            loading={flow.busy}
+            disabled={!canApprove}
+            onPress={flow.approve}
+          />
+        ),
+      };
+    }
+    const footers = {
+      sending: null,
+      unknown: <Button variant="secondary" label={t('checkLater')} onPress={onClose} />,
+      unseen: (
+        <>
+          <Button
+            label={t('sendAgain')}
+            disabled={!canApprove || flow.busy}
+            onPress={flow.approve}
+          />
+          <Button
+            variant="secondary"
+            label={t('cancelPayment')}
+            disabled={!online || flow.busy}
+            onPress={flow.cancel}
+          />
+        </>
+      ),
+      paid: isRepeat && paid && <Button label={t('seeReceipt')} onPress={() => onPaid(paid)} />,
+      refused: <Button label={t('goBack')} onPress={onClose} />,
+      cancelled: <Button label={tc('done')} onPress={onClose} />,
+    };
+    return {
+      title: t(`progress.${progress.state}`),
+      body: (
+        <>
+          {isRepeat && <Notice tone="warning" message={t('alreadyStarted')} />}
+          {obstacles}
+          <PaymentProgress intent={intent} progress={progress} />
+        </>
+      ),
+      footer: footers[progress.state],
+    };
+  }
+
+  const {title, body, footer} = step();
+  return (
+    <Sheet
+      visible={visible && !done}
+      title={title}
+      footer={footer}
+      dismissable={progress?.state !== 'sending' && !flow.busy}
+      onClose={onClose}>
+      {body}
+    </Sheet>
+  );
+}

@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {create} from 'zustand';
+import {createJSONStorage, persist} from 'zustand/middleware';
+
+/** Belongs to the phone rather than the user: it is about who can see the screen. */
+export const useBalanceVisibility = create<{hidden: boolean}>()(
+  persist(() => ({hidden: false as boolean}), {
+    name: 'balance-visibility',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);

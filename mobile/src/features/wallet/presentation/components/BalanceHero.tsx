@@ -1,0 +1,86 @@
+import type {Wallet, WalletBalance} from '@amps/core';
+import {Hero, IconButton, Text, useMoneyText} from '@components/ui';
+import {formatAge} from '@utils/dates';
+import {useNow} from '@utils/useNow';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useBalanceVisibility} from '../../data/balanceVisibility';
+
+const MASK = '••••••';
+const LONG_FIGURE = 14;
+
+function Age({updatedAt}: {updatedAt: number}): ReactElement {
+  const {t} = useTranslation('wallet');
+  useNow(30_000);
+  return (
+    <Text variant="caption" tone="on-hero-muted" className="mt-1">
+      {t('balance.age', {age: formatAge(updatedAt)})}
+    </Text>
+  );
+}
+
+function Balance({balance, isMain}: {balance: WalletBalance; isMain: boolean}): ReactElement {
+  const {t} = useTranslation('wallet');
+  const moneyText = useMoneyText();
+  const {hidden} = useBalanceVisibility();
+  const {currency, availableMinor, heldMinor} = balance;
+  const figure = hidden ? MASK : moneyText(availableMinor, currency);
+  const mainSize = figure.length > LONG_FIGURE ? 'title' : 'display';
+  return (
+    <View className={isMain ? '' : 'mt-2 border-t border-on-hero/20 pt-3'}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        {!isMain && (
+          <Text variant="overline" tone="on-hero-muted">
+            {currency}
+          </Text>
+        )}
+        <Text
+          testID={`balance-${currency}`}
+          role={undefined}
+          accessibilityHint={hidden ? t('balance.hidden') : undefined}
+          variant={isMain ? mainSize : 'heading'}
+          tone="on-hero"
+          tabular
+          className="shrink">
+          {figure}
+        </Text>
+      </View>
+      {heldMinor > 0 && !hidden && (
+        <Text variant="caption" tone="on-hero-muted">
+          {t('balance.held', {amount: moneyText(heldMinor, currency)})}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface BalanceHeroProps {
+  wallet: Wallet;
+  /** When the server last gave these figures, if it cannot be asked now. */
+  staleSince?: number;
+}
+
+export function BalanceHero({wallet: {balances}, staleSince}: BalanceHeroProps): ReactElement {
+  const {t} = useTranslation('wallet');
+  const {hidden} = useBalanceVisibility();
+  return (
+    <Hero
+      label={t('balance.label', {currency: balances[0]?.currency})}
+      action={
+        <IconButton
+          icon={hidden ? EyeOff : Eye}
+          tone="on-hero"
+          label={hidden ? t('balance.show') : t('balance.hide')}
+          onPress={() => useBalanceVisibility.setState({hidden: !hidden})}
+        />
+      }>
+      {balances.map((balance, index) => (
+        <Balance key={balance.currency} balance={balance} isMain={index === 0} />
+      ))}
+      {staleSince ? <Age updatedAt={staleSince} /> : null}
+    </Hero>
+  );
+}

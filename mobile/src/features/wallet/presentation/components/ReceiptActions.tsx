@@ -1,0 +1,95 @@
+import {receiptHtml, RECEIPT_WORDS, type ReceiptInput, type Transaction} from '@amps/core';
+import {Button, ErrorNotice, Text} from '@components/ui';
+import {PaymentSheet, type PaymentOrder} from '@features/payments';
+import {useAppNavigation} from '@navigation/routes';
+import {useOnline} from '@services/connectivity';
+import {printing} from '@services/printing';
+import {useMutation} from '@tanstack/react-query';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Undo from 'lucide-react-native/icons/undo-2';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+function returnOrder({id, amountMinor, currency, senderName}: Transaction): PaymentOrder {
+  const path = `/transactions/${id}/return`;
+  return {
+    action: 'return',
+    target: id,
+    amountMinor,
+    currency,
+    partyName: senderName,
+    path,
+    body: {},
+  };
+}
+
+export function ReceiptActions(input: ReceiptInput): ReactElement {
+  const {t} = useTranslation('wallet');
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const {receipt, language} = input;
+  const {action, direction, status, counterpartyId, relatedId, amountMinor, currency} = receipt;
+  const [order, setOrder] = useState<PaymentOrder | null>(null);
+  const pdf = useMutation({
+    mutationFn: () =>
+      printing.sharePdf({html: receiptHtml(input), name: `amps-${receipt.reference}`}),
+  });
+  const isMyTransfer = action === 'transfer' && direction === 'out';
+  const undoesAnother = action === 'return' || action === 'reversal';
+  return (
+    <View className="gap-2">
+      {isMyTransfer && counterpartyId && (
+        <Button
+          variant="secondary"
+          icon={Repeat}
+          label={t('receipt.sendAgain')}
+          disabled={!online}
+          onPress={() =>
+            navigation.replace('Send', {
+              recipientId: counterpartyId,
+              amount: {amountMinor, currency},
+            })
+          }
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon={FileDown}
+        label={t('receipt.pdf')}
+        loading={pdf.isPending}
+        onPress={pdf.mutate}
+      />
+      <ErrorNotice error={pdf.error} />
+      {receipt.returnable && (
+        <Button
+          variant="secondary"
+          icon={Undo}
+          label={t('receipt.return')}
+          disabled={!online}
+          onPress={() => setOrder(returnOrder(receipt))}
+        />
+      )}
+      {undoesAnother && relatedId && (
+        <Button
+          variant="ghost"
+          label={t('receipt.original')}
+          onPress={() => navigation.push('Receipt', {transactionId: relatedId})}
+        />
+      )}
+      {isMyTransfer && status === 'completed' && (
+        <Text variant="caption" className="text-center">
+          {t('receipt.wrongPerson')}
+        </Text>
+      )}
+      <PaymentSheet
+        order={order}
+        rows={[{label: RECEIPT_WORDS[language].reference, value: receipt.reference}]}
+        warnings={[t('receipt.returnWarning', {name: receipt.senderName})]}
+        onClose={() => setOrder(null)}
+        onPaid={({id}) => navigation.replace('Receipt', {transactionId: id})}
+      />
+    </View>
+  );
+}
