@@ -1,1 +1,25 @@
-export const notifications = {problems: {}};
+export const notifications = {
+  topics: {messages: 'Messages', calls: 'Calls', money: 'Money', security: 'Security'},
+  onlyWhileOpen: 'Notifications arrive only while Amps is running. Security notices are always on.',
+  blocked: 'Notifications for Amps are switched off on this device.',
+  openSettings: 'Open settings',
+  incomingCall: 'Incoming call',
+  money: {
+    received: 'You received {{amount}}',
+    from: 'From {{name}}',
+    added: '{{amount}} added to your wallet',
+    addFailed: '{{amount}} was not added',
+    withdrawn: 'Withdrawal of {{amount}} completed',
+    withdrawalFailed: 'Withdrawal of {{amount}} failed',
+    seeReceipt: 'Open the receipt for details.',
+  },
+  security: {
+    new_device: 'New sign-in to your account',
+    first_pin_hold: 'A PIN was set on another device',
+    pin_changed: 'Your PIN was changed',
+    passkey_added: 'A passkey was added',
+    frozen: 'Your wallet was frozen',
+    notYou: 'If this was not you, open Settings now.',
+  },
+  problems: {},
+};
