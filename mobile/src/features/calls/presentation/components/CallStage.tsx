@@ -8,7 +8,7 @@ import type {LiveCall} from '../hooks/useCall';
 import {Room} from './Room';
 
 function Timer({since}: {since: number}): ReactElement {
-  const seconds = Math.max(0, Math.floor((Number(useNow(500)) - since) / 1000));
+  const seconds = Math.max(0, Math.floor((useNow(500) - since) / 1000));
   return (
     <Text role="timer" tone="on-hero" weight="semibold" tabular>
       {durationText(seconds)}
