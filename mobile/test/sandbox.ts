@@ -1,12 +1,16 @@
 import {spawn} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import type {SignIn, User} from '@amps/core';
+import {setTimeout as pause} from 'node:timers/promises';
+import type {SignIn, Transaction, User} from '@amps/core';
 import {network} from './fakes/network';
 
 const ROOT = path.join(__dirname, '../..');
+
+export const PIN = '482913';
 
 type Request = <Reply>(method: string, route: string, body?: object) => Promise<Reply>;
 
@@ -21,6 +25,8 @@ export interface Sandbox {
   /** The server's own address, which no fault of `phone.network` touches. */
   url: string;
   signUp(handle: string, profile?: {displayName?: string; country?: string}): Promise<Account>;
+  /** Sets `PIN`, and adds money by a real top-up. For a Nigerian account. */
+  fund(account: Account, amountMinor: number): Promise<Transaction>;
   stop(): Promise<void>;
 }
 
@@ -48,6 +54,18 @@ async function signUp(url: string, handle: string, profile = {}): Promise<Accoun
   const request = client(url, tokens.accessToken);
   const details = {displayName: handle, handle, country: 'NG', ...profile};
   return {...tokens, identifier, request, user: await request<User>('PUT', '/me', details)};
+}
+
+async function fund({request}: Account, amountMinor: number): Promise<Transaction> {
+  await request('POST', '/me/pin', {pin: PIN});
+  const idempotencyKey = randomUUID();
+  const order = {amountMinor, currency: 'NGN', phone: '+2348031234567', idempotencyKey};
+  let topUp = await request<Transaction>('POST', '/topups', order);
+  while (topUp.status === 'pending') {
+    await pause(200);
+    topUp = await request<Transaction>('GET', `/transactions/by-key/${idempotencyKey}`);
+  }
+  return topUp;
 }
 
 /** Starts the real backend on an empty folder, and points the app's server address at it. */
@@ -78,6 +96,7 @@ export async function startSandbox(): Promise<Sandbox> {
   return {
     url,
     signUp: (handle, profile) => signUp(url, handle, profile),
+    fund,
     async stop() {
       network.routeTo(null);
       server.kill('SIGKILL');

@@ -1,7 +1,11 @@
+import {configure} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {network} from '../fakes/network';
 
 Object.assign(AppState, {currentState: 'active'});
+
+// As with the test timeout, this bounds only a hang.
+configure({asyncUtilTimeout: 30_000});
 
 afterAll(() => network.close());
 

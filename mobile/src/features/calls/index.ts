@@ -1,5 +1,4 @@
 import type {AppFeature} from '@navigation/routes';
-import {CallWatcher} from './presentation/components/CallWatcher';
 import {CallScreen} from './presentation/screens/CallScreen';
 import {DialScreen} from './presentation/screens/DialScreen';
 
@@ -11,5 +10,4 @@ declare module '@navigation/routes' {
 
 export const callsFeature: AppFeature = {
   screens: {Dial: DialScreen, Call: CallScreen},
-  background: [CallWatcher],
 };

@@ -1,6 +1,5 @@
 import type {AppFeature} from '@navigation/routes';
-import {Notifier} from './presentation/Notifier';
 
 export {NotificationSettings} from './presentation/NotificationSettings';
 
-export const notificationsFeature: AppFeature = {background: [Notifier]};
+export const notificationsFeature: AppFeature = {};
