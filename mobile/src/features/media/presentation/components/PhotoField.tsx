@@ -1,0 +1,67 @@
+import {Field, type FieldProps} from '@components/form/Field';
+import {Button, Icon, IconButton} from '@components/ui';
+import Camera from 'lucide-react-native/icons/camera';
+import Trash from 'lucide-react-native/icons/trash';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {LocalPhoto} from '../../data/photos';
+import {usePhotoPicker} from '../hooks/usePhotoPicker';
+import type {PhotoSource} from '../hooks/usePhotoUri';
+import {Photo} from './Photo';
+
+interface PhotoFieldProps extends FieldProps {
+  value: PhotoSource | null;
+  onChange: (photo: LocalPhoto | null) => void;
+  shape?: 'round' | 'square';
+}
+
+/** Picks a photo for a form. The form uploads it when it saves. */
+export function PhotoField({
+  value,
+  onChange,
+  shape = 'square',
+  ...field
+}: PhotoFieldProps): ReactElement {
+  const {t} = useTranslation('media');
+  const {pick, sheet} = usePhotoPicker();
+  const frame = `h-16 w-16 ${shape === 'round' ? 'rounded-full' : 'rounded-control'}`;
+  const choose = async (): Promise<void> => {
+    const [photo] = await pick();
+    if (photo) onChange(photo);
+  };
+
+  return (
+    <Field {...field}>
+      <View className="flex-row flex-wrap items-center gap-3">
+        {value ? (
+          <Photo
+            zoomable
+            source={value}
+            label={t('view', {label: field.label})}
+            className={frame}
+          />
+        ) : (
+          <View className={`items-center justify-center bg-sunken ${frame}`}>
+            <Icon icon={Camera} tone="muted" />
+          </View>
+        )}
+        <Button
+          size="pill"
+          variant="secondary"
+          label={t(value ? 'change' : 'add')}
+          onPress={() => void choose()}
+        />
+        {value && (
+          <IconButton
+            icon={Trash}
+            tone="danger"
+            label={t('remove')}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </View>
+      {sheet}
+    </Field>
+  );
+}
