@@ -1,3 +1,17 @@
 import type {AppFeature} from '@navigation/routes';
+import {OutboxRunner} from '@services/outbox';
+import {useUnreadCount} from './data/list';
+import {ChatSync} from './presentation/ChatSync';
+import {ChatsScreen} from './presentation/screens/ChatsScreen';
+import {ConversationScreen} from './presentation/screens/ConversationScreen';
+import {FindPeopleScreen} from './presentation/screens/FindPeopleScreen';
 
-export const chatFeature: AppFeature = {tab: {screen: () => null}};
+export {useChatAddOn, type ChatAddOn, type ChatCardProps} from './presentation/addOns';
+export {onIncomingMessage} from './presentation/ChatSync';
+export {useOpenChat} from './presentation/hooks/useOpenChat';
+
+export const chatFeature: AppFeature = {
+  tab: {screen: ChatsScreen, useBadge: useUnreadCount},
+  screens: {Conversation: ConversationScreen, FindPeople: FindPeopleScreen},
+  background: [OutboxRunner, ChatSync],
+};

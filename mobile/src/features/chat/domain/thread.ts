@@ -38,8 +38,14 @@ export function withOlderPage(thread: Thread, page: Page<Message>): Thread {
   return {...withMessages(thread, page.items), hasOlder: page.nextCursor !== null};
 }
 
-export function withoutMessage(thread: Thread, seq: number): Thread {
-  return {...thread, messages: thread.messages.filter(message => message.seq !== seq)};
+export function withoutMessage(thread: Thread, seq: number, deletedCount: number): Thread {
+  // A larger step means that another device has deleted something too, which a fetch must find.
+  const upToDate = deletedCount === thread.deletedCount + 1;
+  return {
+    ...thread,
+    messages: thread.messages.filter(message => message.seq !== seq),
+    deletedCount: upToDate ? deletedCount : thread.deletedCount,
+  };
 }
 
 export function withPaymentStatus(thread: Thread, id: string, status: TransactionStatus): Thread {

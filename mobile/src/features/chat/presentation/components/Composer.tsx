@@ -1,0 +1,76 @@
+import {MESSAGE_MAX_LENGTH} from '@amps/core';
+import {IconButton, Text, toast} from '@components/ui';
+import {discardPhoto, usePhotoPicker} from '@features/media';
+import {useColors} from '@theme';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextInput, View} from 'react-native';
+import {useDraft} from '../../data/drafts';
+import {queueMessage} from '../../data/sending';
+
+const MAX_PHOTOS_AT_ONCE = 4;
+
+export function Composer({conversationId}: {conversationId: string}): ReactElement {
+  const {t} = useTranslation('chat');
+  const colors = useColors();
+  const picker = usePhotoPicker();
+  const [text, setText] = useDraft(conversationId);
+  const body = text.trim();
+  const tooLong = body.length > MESSAGE_MAX_LENGTH;
+
+  async function sendText(): Promise<void> {
+    setText(() => '');
+    try {
+      await queueMessage(conversationId, {body});
+    } catch {
+      setText(typedSince => text + typedSince);
+      toast(t('notSaved'), 'danger');
+    }
+  }
+
+  async function sendPhotos(): Promise<void> {
+    for (const photo of await picker.pick(MAX_PHOTOS_AT_ONCE)) {
+      try {
+        await queueMessage(conversationId, {photo});
+      } catch {
+        toast(t('notSaved'), 'danger');
+        await discardPhoto(photo);
+      }
+    }
+  }
+
+  return (
+    <View className="border-t border-line bg-card p-2">
+      {tooLong && (
+        <Text role="alert" variant="caption" tone="danger" className="px-2 pb-2">
+          {t('tooLong', {limit: MESSAGE_MAX_LENGTH, length: body.length})}
+        </Text>
+      )}
+      <View className="flex-row items-end gap-2">
+        <IconButton icon={ImagePlus} tone="muted" label={t('sendPhoto')} onPress={sendPhotos} />
+        <View className="min-w-0 flex-1 rounded-hero border border-line bg-page px-4">
+          <TextInput
+            aria-label={t('message')}
+            placeholder={t('message')}
+            placeholderTextColor={colors.muted}
+            value={text}
+            onChangeText={typed => setText(() => typed)}
+            multiline
+            maxFontSizeMultiplier={2}
+            className="max-h-32 min-h-11 px-0 py-2.5 font-regular text-base text-ink web:outline-none web:[field-sizing:content]"
+          />
+        </View>
+        <IconButton
+          icon={SendHorizontal}
+          filled
+          label={t('send')}
+          disabled={!body || tooLong}
+          onPress={sendText}
+        />
+      </View>
+      {picker.sheet}
+    </View>
+  );
+}
