@@ -49,6 +49,8 @@ export function useTransaction(id: string): UseQueryResult<Transaction> {
     meta: {persist: true},
     initialData: () => findInHistory(id),
     initialDataUpdatedAt: 1,
+    // Offline, the saved history may know a later status than the saved receipt.
+    select: saved => newerOf(findInHistory(id), saved),
     // A payment's own reply is fresh, so its receipt costs no second round trip.
     staleTime: PENDING_POLL_MS,
     refetchInterval: ({state}) => (state.data?.status === 'pending' ? PENDING_POLL_MS : false),
