@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {BUSINESS_TIME_ZONES} from '../business/timeZones';
 import {pinSchema} from './approval';
 import {
   countrySchema,
@@ -57,7 +58,7 @@ export const businessRequestSchema = z.object({
   registrationNumber: blankAsNull(lineSchema(40)),
   registrationStatus: registrationStatusSchema.default('unregistered'),
   currency: currencySchema.optional().describe("Starts as the owner's"),
-  timeZone: z.string().max(60).optional().describe("An African IANA zone; starts as the owner's"),
+  timeZone: z.enum(BUSINESS_TIME_ZONES).optional().describe("Starts as the owner's"),
 });
 export type BusinessRequest = z.infer<typeof businessRequestSchema>;
 

@@ -34,6 +34,7 @@ export const invoicesProblems = {
   invoice_needs_recipient: 422,
 } as const;
 
+export const INVOICE_MAX_ITEMS = 50;
 export const INVOICE_NOTES_MAX_LENGTH = 500;
 export const ITEM_DESCRIPTION_MAX_LENGTH = 120;
 
@@ -49,10 +50,10 @@ const invoiceItemRequestSchema = z.object({
   unitPriceMinor: z.int().min(0).max(MAX_AMOUNT_MINOR),
 });
 
-const invoiceFieldsSchema = z.object({
+export const invoiceFieldsSchema = z.object({
   customerId: idSchema.optional(),
   newCustomer: customerRequestSchema.optional().describe('In place of customerId'),
-  items: z.array(invoiceItemRequestSchema).min(1).max(50),
+  items: z.array(invoiceItemRequestSchema).min(1).max(INVOICE_MAX_ITEMS),
   taxRatePct: decimalSchema.refine(text => Number(text) <= 100, 'must be 0 to 100').default('0'),
   currency: currencySchema.optional().describe("Refused if it is no longer the business's"),
   dueDate: dateSchema,

@@ -4,3 +4,5 @@ export * from './invoiceStates';
 export * from './contactPhone';
 export * from './invoiceHtml';
 export * from './invoiceWords';
+export * from './timeZones';
+export * from './customerSearch';

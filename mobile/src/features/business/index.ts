@@ -1,3 +1,31 @@
 import type {AppFeature} from '@navigation/routes';
+import {BusinessHomeScreen} from './presentation/screens/BusinessHomeScreen';
+import {BusinessProfileScreen} from './presentation/screens/BusinessProfileScreen';
+import {CreateBusinessScreen} from './presentation/screens/CreateBusinessScreen';
+import {CustomerEditorScreen} from './presentation/screens/CustomerEditorScreen';
+import {CustomersScreen} from './presentation/screens/CustomersScreen';
 
-export const businessFeature: AppFeature = {tab: {screen: () => null}};
+export {BUSINESS_KEY, useBusiness} from './data/business';
+export {useCustomers} from './data/customers';
+export {PersonPicker} from './presentation/components/PersonPicker';
+export {WithBusiness} from './presentation/components/WithBusiness';
+
+declare module '@navigation/routes' {
+  interface RouteParams {
+    CreateBusiness: undefined;
+    BusinessProfile: undefined;
+    Payout: undefined;
+    Customers: undefined;
+    CustomerEditor: {customerId: string} | undefined;
+  }
+}
+
+export const businessFeature: AppFeature = {
+  tab: {screen: BusinessHomeScreen},
+  screens: {
+    CreateBusiness: CreateBusinessScreen,
+    BusinessProfile: BusinessProfileScreen,
+    Customers: CustomersScreen,
+    CustomerEditor: CustomerEditorScreen,
+  },
+};

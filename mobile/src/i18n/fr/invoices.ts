@@ -1,3 +1,125 @@
 import type {invoices as english} from '../en/invoices';
 
-export const invoices: typeof english = {problems: {}};
+export const invoices: typeof english = {
+  title: 'Factures',
+  one: 'Facture',
+  numbered: 'Facture {{number}}',
+  add: 'Créer',
+  status: 'État',
+  total: 'Total',
+  none: 'Aucune facture pour l’instant',
+  noMatch: 'Aucune facture dans cet état',
+  purpose: 'Rédigez une facture, puis envoyez-la par message ou partagez son lien de paiement.',
+  dueOn: 'Échéance {{date}}',
+  paidOn: 'Payée le {{date}}',
+  view: 'Voir la facture',
+  receipt: 'Voir le reçu',
+  statuses: {
+    draft: 'Brouillon',
+    sent: 'Envoyée',
+    overdue: 'En retard',
+    paid: 'Payée',
+    void: 'Annulée',
+  },
+  beingPaid:
+    'Un paiement mobile money est en cours. La facture n’est pas encore payée et ne peut pas être modifiée en attendant.',
+  paidVia: {
+    wallet:
+      'Payée dans Amps. L’argent est allé dans votre portefeuille et la recette dans vos comptes.',
+    link: 'Payée par son lien. L’argent est allé dans votre portefeuille et la recette dans vos comptes.',
+    manual:
+      'Vous l’avez marquée comme payée. La recette est allée dans vos comptes. Votre portefeuille n’a pas changé.',
+  },
+  editor: {
+    new: 'Nouvelle facture',
+    edit: 'Modifier la facture',
+    customer: 'Client',
+    newCustomer: 'Sera ajouté à vos clients à l’enregistrement.',
+    item: 'Article {{number}}',
+    removeItem: 'Retirer l’article {{number}}',
+    addItem: 'Ajouter un article',
+    full: 'Une facture compte au plus {{limit}} articles.',
+    description: 'Description',
+    quantity: 'Quantité',
+    unitPrice: 'Prix unitaire',
+    taxRate: 'Taux de taxe (%)',
+    dueDate: 'Échéance',
+    notes: 'Notes (facultatif)',
+    sum: '{{subtotal}} + {{tax}} de taxe',
+    errors: {
+      quantity: 'Saisissez un nombre supérieur à 0 et inférieur à un milliard.',
+      rate: 'Saisissez un taux de 0 à 100.',
+      ambiguous: 'Cela se lit de deux façons. Écrivez-le sans séparateur de milliers.',
+      too_many_decimals: 'Trois décimales au plus.',
+      namesakes: 'Plusieurs clients portent ce nom. Choisissez ci-dessous.',
+    },
+  },
+  actions: {
+    send: 'Envoyer et obtenir le lien',
+    sendByChat: 'Envoyer par message',
+    sendingByChat: 'En route vers la discussion',
+    pdf: 'Partager le PDF',
+    markPaid: 'Marquer comme payée',
+    markPaidAsk: 'Vous a-t-on payé en dehors d’Amps ?',
+    markPaidEffect:
+      'La recette est ajoutée à vos comptes et le lien est fermé. Aucun argent ne bouge, et c’est définitif.',
+    void: 'Annuler la facture',
+    voidAsk: 'Annuler cette facture ?',
+    voidEffect: 'Elle garde son numéro et ne peut plus être payée. C’est définitif.',
+    willRefund: 'Un paiement mobile money est en cours. S’il arrive, il sera remboursé.',
+    delete: 'Supprimer le brouillon',
+    deleteAsk: 'Supprimer ce brouillon ?',
+    needConnection: 'Il faut une connexion pour marquer comme payée ou annuler.',
+  },
+  link: {
+    title: 'Lien de paiement',
+    hint: 'Quiconque l’a peut voir cette facture et payer par mobile money.',
+    qr: 'Code QR',
+    open: 'Ouvrir',
+    page: 'Page de paiement',
+    scan: 'Scannez pour payer {{amount}}',
+    message: '{{business}} : facture {{number}} de {{amount}}. Payez par mobile money : {{url}}',
+    failed:
+      'La page ne s’est pas chargée. Un paiement commencé se poursuit : vérifiez la facture avant de payer à nouveau.',
+  },
+  unsent: {
+    queued: 'En attente',
+    attention: 'Non synchronisée',
+    willSave: 'Enregistrée sur ce téléphone. Elle se synchronisera seule.',
+    willSend:
+      'Enregistrée sur ce téléphone. Elle aura son numéro et son lien en arrivant sur le serveur.',
+    failed: 'Le serveur est injoignable. Vos modifications restent sur ce téléphone.',
+    theirs: 'L’autre version, pour {{name}}',
+    mine: 'Votre version',
+    keepTheirs: 'Garder l’autre version',
+    keepMine: 'Garder ma version',
+    saveAsNew: 'En faire un nouveau brouillon',
+    discard: 'Abandonner mes modifications',
+    discardAsk: 'Abandonner ce qui n’est pas synchronisé ?',
+  },
+  pay: {
+    open: 'Vérifier et payer',
+    fromWallet: 'Payer {{amount}}',
+    byMobileMoney: 'Payer par mobile money',
+    paid: 'Cette facture est payée. Il ne reste rien à régler.',
+    void: 'Cette facture est annulée. Ne la payez pas.',
+    otherPending:
+      'Un paiement mobile money de cette facture attend une confirmation. Si c’est le vôtre, ne payez pas à nouveau.',
+  },
+  problems: {
+    invoice_paid: 'Cette facture est déjà payée.',
+    invoice_void: 'Cette facture est annulée.',
+    invoice_not_sent: 'Envoyez d’abord cette facture.',
+    invoice_already_sent: 'Une facture envoyée ne se supprime pas. Annulez-la.',
+    invoice_payment_pending:
+      'Un paiement de cette facture est en cours : elle ne peut pas changer maintenant.',
+    invoice_changed:
+      'L’entreprise a modifié cette facture. Vérifiez le nouveau total avant de payer.',
+    invoice_customer_fixed:
+      'Une facture envoyée garde son client. Annulez-la et créez-en une autre.',
+    invoice_due_date_fixed: 'Cette facture est en retard : elle garde son échéance.',
+    invoice_total_zero: 'Le total doit être supérieur à zéro.',
+    invoice_too_large: 'Ce total est trop élevé pour une seule facture.',
+    invoice_needs_recipient: 'Ce client n’est lié à aucun compte Amps. Choisissez le destinataire.',
+  },
+};
