@@ -1,0 +1,64 @@
+import {Button, IconDisc, Text} from '@components/ui';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+
+export interface Asker {
+  disabled: boolean;
+  onAsk: (text: string) => void;
+}
+
+const PROMPTS = ['sales', 'draft', 'debtors', 'overdue', 'profit', 'formalize'] as const;
+
+function Prompts({disabled, onAsk}: Asker): ReactElement[] {
+  const {t} = useTranslation('assistant');
+  return PROMPTS.map(prompt => (
+    <Button
+      key={prompt}
+      variant="secondary"
+      size="pill"
+      className="max-w-full"
+      label={t(`prompts.${prompt}`)}
+      disabled={disabled}
+      onPress={() => onAsk(t(`prompts.${prompt}`))}
+    />
+  ));
+}
+
+/** Fills the screen until the first request. */
+export function Introduction(asker: Asker): ReactElement {
+  const {t} = useTranslation('assistant');
+  return (
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+      <View className="gap-4 px-5 pb-5 pt-2">
+        <View className="flex-row gap-3 rounded-card border border-line bg-card p-4">
+          <IconDisc icon={Sparkles} tone="accent" />
+          <View className="flex-1 gap-1">
+            <Text variant="heading">{t('introTitle')}</Text>
+            <Text variant="label" weight="regular" tone="muted">
+              {t('intro')}
+            </Text>
+          </View>
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          <Prompts {...asker} />
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+export function PromptStrip(asker: Asker): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled">
+      <View className="flex-row gap-2 px-3">
+        <Prompts {...asker} />
+      </View>
+    </ScrollView>
+  );
+}
