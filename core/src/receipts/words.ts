@@ -69,7 +69,7 @@ export const RECEIPT_WORDS: Record<Language, ReceiptWords> = {
     time: 'Date',
     reference: 'Référence',
     colon: '\u00a0: ',
-    sandbox: 'Bac à sable\u00a0: argent fictif, sans valeur',
+    sandbox: 'Mode test\u00a0: argent fictif, sans valeur',
     verify: 'Vérifiez que ce reçu est authentique',
     scan: 'Scannez pour voir l’état actuel de ce paiement.',
     live: 'Voici l’état actuel du paiement. Pour vous assurer d’avoir reçu l’argent, ouvrez Amps et utilisez «\u00a0Vérifier un reçu\u00a0» dans votre portefeuille.',

@@ -11,12 +11,14 @@ export {paymentBlock} from './domain/blocks';
 export type {PaymentOrder} from './domain/order';
 export {AmountEntry, CurrencyChips} from './presentation/components/AmountEntry';
 export {BlockNotice} from './presentation/components/BlockNotice';
+export {LargeFigure} from './presentation/components/LargeFigure';
 export {NewPinEntry} from './presentation/components/NewPinEntry';
 export {OpenPaymentRows, useOpenPaymentCount} from './presentation/components/OpenPayments';
 export {PaymentSheet} from './presentation/components/PaymentSheet';
 export {PinPad} from './presentation/components/PinPad';
 export {PinPrompt, PinSetupSheet, RecoveryCodeSheet} from './presentation/components/PinSheets';
 export {RecoveryCodeView} from './presentation/components/RecoveryCodeView';
+export {ReturnSheet} from './presentation/components/ReturnSheet';
 export {useAmountEntry} from './presentation/hooks/useAmountEntry';
 export {useSpendingCheck} from './presentation/hooks/useSpendingCheck';
 

@@ -22,6 +22,7 @@ export const payments = {
     offline: 'Payments need a connection. Nothing has been sent.',
     notSaved:
       'This phone could not save the payment, so nothing was sent. Free some storage and try again.',
+    returnWarning: 'The whole amount goes back to the sender. This cannot be undone.',
     otherUnknown: 'An earlier payment is still unconfirmed. This one is separate.',
   },
   progress: {
@@ -56,7 +57,7 @@ export const payments = {
     paste: 'Paste',
     nothingToPaste: 'There is nothing to paste.',
     available: 'Available {{amount}}',
-    limit: 'Limit {{amount}}',
+    limit: 'Limit\u00a0{{amount}}',
     left_one: '{{count}} more this hour',
     left_other: '{{count}} more this hour',
   },

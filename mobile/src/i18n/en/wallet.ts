@@ -4,7 +4,6 @@ export const wallet = {
     label: 'Balance · {{currency}}',
     hide: 'Hide balance',
     show: 'Show balance',
-    hidden: 'Hidden',
     held: '{{amount}} more is being withdrawn',
     age: 'Last updated {{age}}',
   },
@@ -15,7 +14,7 @@ export const wallet = {
   },
   pinInvite: {
     title: 'Protect your money with a PIN',
-    message: 'Until you set one, anyone who holds your phone could.',
+    message: 'Until you do, anyone who holds your phone could set one and spend it.',
     action: 'Set a PIN',
   },
   codeReminder: {
@@ -82,7 +81,6 @@ export const wallet = {
     qr: 'QR code of this receipt’s link',
     sendAgain: 'Send again',
     return: 'Return this payment',
-    returnWarning: 'The whole amount goes back to {{name}}. This cannot be undone.',
     original: 'See the original payment',
     wrongPerson: 'Paid the wrong person? Ask them to return it from their receipt.',
   },

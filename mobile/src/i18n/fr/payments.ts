@@ -17,13 +17,14 @@ export const payments: typeof english = {
   },
   review: {
     fee: 'Frais',
-    noFee: 'Aucuns',
+    noFee: 'Aucun',
     balanceAfter: 'Solde après',
     notEnough: 'Insuffisant',
     confirm: 'Confirmer',
     offline: 'Il faut une connexion pour payer. Rien n’a été envoyé.',
     notSaved:
       'Ce téléphone n’a pas pu enregistrer le paiement : rien n’a été envoyé. Libérez de l’espace et réessayez.',
+    returnWarning: 'La totalité retourne à l’expéditeur. C’est définitif.',
     otherUnknown: 'Un paiement précédent n’est pas encore confirmé. Celui-ci est distinct.',
   },
   progress: {
@@ -58,7 +59,7 @@ export const payments: typeof english = {
     paste: 'Coller',
     nothingToPaste: 'Il n’y a rien à coller.',
     available: 'Disponible {{amount}}',
-    limit: 'Plafond {{amount}}',
+    limit: 'Plafond\u00a0{{amount}}',
     left_one: 'Encore {{count}} cette heure-ci',
     left_other: 'Encore {{count}} cette heure-ci',
   },

@@ -24,6 +24,7 @@ export const payments: typeof english = {
     offline: 'Malipo yanahitaji mtandao. Hakuna kilichotumwa.',
     notSaved:
       'Simu hii haikuweza kuhifadhi malipo, kwa hivyo hakuna kilichotumwa. Futa vitu upate nafasi kisha ujaribu tena.',
+    returnWarning: 'Kiasi chote kitarudi kwa mtumaji. Hili haliwezi kutenduliwa.',
     otherUnknown: 'Malipo ya awali bado hayajathibitishwa. Haya ni tofauti.',
   },
   progress: {
@@ -58,7 +59,7 @@ export const payments: typeof english = {
     paste: 'Bandika',
     nothingToPaste: 'Hakuna cha kubandika.',
     available: 'Salio {{amount}}',
-    limit: 'Kikomo {{amount}}',
+    limit: 'Kikomo\u00a0{{amount}}',
     left_one: 'Imebaki mara {{count}} saa hii',
     left_other: 'Zimebaki mara {{count}} saa hii',
   },

@@ -29,5 +29,5 @@ export function sendableCurrencies(balances: WalletBalance[], recipient: Person)
 
 /** What tells two people of one name apart. */
 export function personDetail({handle, maskedPhone}: Person): string {
-  return maskedPhone ? `@${handle} · ${maskedPhone}` : `@${handle}`;
+  return maskedPhone ? `@${handle} · ${maskedPhone.replace(/ /g, '\u00a0')}` : `@${handle}`;
 }

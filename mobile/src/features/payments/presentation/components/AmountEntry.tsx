@@ -11,8 +11,9 @@ import {typedFigure, withSymbol} from '../../domain/keypad';
 import type {AmountEntryState} from '../hooks/useAmountEntry';
 import {HiddenInput} from './HiddenInput';
 import {Keypad} from './Keypad';
+import {LargeFigure} from './LargeFigure';
 
-const LONG_FIGURE = 11;
+const UNREADABLE_SHOWN = 24;
 
 interface AmountEntryProps {
   entry: AmountEntryState;
@@ -46,15 +47,15 @@ export function AmountEntry({entry, hint, error, children}: AmountEntryProps): R
         <View className="flex-row items-center pl-11">
           <View className="min-h-14 flex-1 justify-center">
             <View aria-hidden testID="amount-figure">
-              <Text
-                variant={figure.length > LONG_FIGURE ? 'title' : 'display'}
-                role={undefined}
+              <LargeFigure
+                centred
                 tone={problem ? 'danger' : isZero ? 'muted' : 'ink'}
-                numberOfLines={2}
-                tabular
-                className="text-center">
-                {isZero || entry.minor > 0 ? withSymbol(figure, entry) : figure}
-              </Text>
+                text={
+                  isZero || entry.minor > 0
+                    ? withSymbol(figure, entry)
+                    : figure.slice(0, UNREADABLE_SHOWN)
+                }
+              />
             </View>
             <HiddenInput
               aria-label={t('amount.label')}

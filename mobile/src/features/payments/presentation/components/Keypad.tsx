@@ -25,7 +25,7 @@ function Key({label, face = label, ...props}: KeyProps): ReactElement {
     <Pressable
       role="button"
       aria-label={label}
-      className={`min-h-12 flex-1 items-center justify-center rounded-control bg-sunken active:bg-line ${props.disabled ? 'opacity-50' : ''}`}
+      className={`min-h-12 flex-1 items-center justify-center rounded-control border border-line bg-sunken active:bg-line ${props.disabled ? 'opacity-50' : ''}`}
       {...props}>
       {typeof face === 'string' ? (
         <Text variant="title" role={undefined} weight="semibold" maxFontSizeMultiplier={1.3}>

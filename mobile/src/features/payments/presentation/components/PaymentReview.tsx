@@ -1,5 +1,5 @@
 import type {LabelledValue} from '@amps/core';
-import {Avatar, DetailRow, IconDisc, Money, Notice, Text, useMoneyText} from '@components/ui';
+import {Avatar, DetailRow, IconDisc, Notice, Text, useMoneyText} from '@components/ui';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactElement} from 'react';
@@ -9,6 +9,7 @@ import {useOpenPayments} from '../../data/intents';
 import {useWallet} from '../../data/wallet';
 import type {PaymentOrder} from '../../domain/order';
 import {isOutcome} from '../../domain/progress';
+import {LargeFigure} from './LargeFigure';
 
 export interface ReviewDetails {
   party?: {name: string; detail?: string; photoUrl?: string | null};
@@ -38,14 +39,10 @@ function SummaryStrip({order}: {order: PaymentOrder}): ReactElement {
   const after = action === 'topup' ? available + amountMinor : available - amountMinor;
   return (
     <View className="gap-1 rounded-card bg-hero p-4">
-      <View className="mb-1 flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Money
-          minor={amountMinor}
-          currency={currency}
-          variant="display"
-          tone="on-hero"
-          className="shrink"
-        />
+      <View className="mb-1 flex-row items-center gap-3">
+        <View className="flex-1">
+          <LargeFigure text={moneyText(amountMinor, currency)} tone="on-hero" />
+        </View>
         <Text variant="overline" tone="on-hero-muted">
           {currency}
         </Text>

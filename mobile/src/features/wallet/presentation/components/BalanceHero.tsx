@@ -1,5 +1,6 @@
 import type {Wallet, WalletBalance} from '@amps/core';
 import {Hero, IconButton, Text, useMoneyText} from '@components/ui';
+import {LargeFigure} from '@features/payments';
 import {formatAge} from '@utils/dates';
 import {useNow} from '@utils/useNow';
 import Eye from 'lucide-react-native/icons/eye';
@@ -10,7 +11,6 @@ import {View} from 'react-native';
 import {useBalanceVisibility} from '../../data/balanceVisibility';
 
 const MASK = '••••••';
-const LONG_FIGURE = 14;
 
 function Age({updatedAt}: {updatedAt: number}): ReactElement {
   const {t} = useTranslation('wallet');
@@ -27,27 +27,22 @@ function Balance({balance, isMain}: {balance: WalletBalance; isMain: boolean}): 
   const moneyText = useMoneyText();
   const {hidden} = useBalanceVisibility();
   const {currency, availableMinor, heldMinor} = balance;
+  const testID = `balance-${currency}`;
   const figure = hidden ? MASK : moneyText(availableMinor, currency);
-  const mainSize = figure.length > LONG_FIGURE ? 'title' : 'display';
   return (
     <View className={isMain ? '' : 'mt-2 border-t border-on-hero/20 pt-3'}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        {!isMain && (
+      {isMain ? (
+        <LargeFigure testID={testID} text={figure} tone="on-hero" />
+      ) : (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="overline" tone="on-hero-muted">
             {currency}
           </Text>
-        )}
-        <Text
-          testID={`balance-${currency}`}
-          role={undefined}
-          accessibilityHint={hidden ? t('balance.hidden') : undefined}
-          variant={isMain ? mainSize : 'heading'}
-          tone="on-hero"
-          tabular
-          className="shrink">
-          {figure}
-        </Text>
-      </View>
+          <Text testID={testID} weight="semibold" tone="on-hero" tabular>
+            {figure}
+          </Text>
+        </View>
+      )}
       {heldMinor > 0 && !hidden && (
         <Text variant="caption" tone="on-hero-muted">
           {t('balance.held', {amount: moneyText(heldMinor, currency)})}

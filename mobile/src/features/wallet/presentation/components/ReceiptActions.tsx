@@ -1,6 +1,6 @@
-import {receiptHtml, RECEIPT_WORDS, type ReceiptInput, type Transaction} from '@amps/core';
+import {receiptHtml, type ReceiptInput} from '@amps/core';
 import {Button, ErrorNotice, Text} from '@components/ui';
-import {PaymentSheet, type PaymentOrder} from '@features/payments';
+import {ReturnSheet} from '@features/payments';
 import {useAppNavigation} from '@navigation/routes';
 import {useOnline} from '@services/connectivity';
 import {printing} from '@services/printing';
@@ -12,26 +12,13 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-function returnOrder({id, amountMinor, currency, senderName}: Transaction): PaymentOrder {
-  const path = `/transactions/${id}/return`;
-  return {
-    action: 'return',
-    target: id,
-    amountMinor,
-    currency,
-    partyName: senderName,
-    path,
-    body: {},
-  };
-}
-
 export function ReceiptActions(input: ReceiptInput): ReactElement {
   const {t} = useTranslation('wallet');
   const navigation = useAppNavigation();
   const online = useOnline();
-  const {receipt, language} = input;
+  const {receipt} = input;
   const {action, direction, status, counterpartyId, relatedId, amountMinor, currency} = receipt;
-  const [order, setOrder] = useState<PaymentOrder | null>(null);
+  const [isReturning, setReturning] = useState(false);
   const pdf = useMutation({
     mutationFn: () =>
       printing.sharePdf({html: receiptHtml(input), name: `amps-${receipt.reference}`}),
@@ -68,7 +55,7 @@ export function ReceiptActions(input: ReceiptInput): ReactElement {
           icon={Undo}
           label={t('receipt.return')}
           disabled={!online}
-          onPress={() => setOrder(returnOrder(receipt))}
+          onPress={() => setReturning(true)}
         />
       )}
       {undoesAnother && relatedId && (
@@ -83,13 +70,7 @@ export function ReceiptActions(input: ReceiptInput): ReactElement {
           {t('receipt.wrongPerson')}
         </Text>
       )}
-      <PaymentSheet
-        order={order}
-        rows={[{label: RECEIPT_WORDS[language].reference, value: receipt.reference}]}
-        warnings={[t('receipt.returnWarning', {name: receipt.senderName})]}
-        onClose={() => setOrder(null)}
-        onPaid={({id}) => navigation.replace('Receipt', {transactionId: id})}
-      />
+      <ReturnSheet payment={isReturning ? receipt : null} onClose={() => setReturning(false)} />
     </View>
   );
 }

@@ -6,7 +6,8 @@ import {
   type ReceiptInput,
   type Transaction,
 } from '@amps/core';
-import {Card, DetailRow, IconButton, IconDisc, Money, Text, toast} from '@components/ui';
+import {Card, DetailRow, IconButton, IconDisc, Text, toast, useMoneyText} from '@components/ui';
+import {LargeFigure} from '@features/payments';
 import {clipboard} from '@services/clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -56,6 +57,7 @@ function Reference({label, value}: {label: string; value: string}): ReactElement
 
 export function ReceiptCard(input: ReceiptInput): ReactElement {
   const {t} = useTranslation('wallet');
+  const moneyText = useMoneyText();
   const {receipt, language} = input;
   const {status, amountMinor, currency, direction} = receipt;
   const words = RECEIPT_WORDS[language];
@@ -69,7 +71,7 @@ export function ReceiptCard(input: ReceiptInput): ReactElement {
         <Text variant="heading" tone={STATUS_TONES[status]} className="text-center">
           {words.statuses[status]}
         </Text>
-        <Money minor={amountMinor} currency={currency} variant="display" className="text-center" />
+        <LargeFigure centred text={moneyText(amountMinor, currency)} />
         <Text variant="label" weight="regular" tone="muted" className="text-center">
           {`${t(`receipt.${direction}`, {name: otherPartyOf(receipt)})} · ${currency}`}
         </Text>

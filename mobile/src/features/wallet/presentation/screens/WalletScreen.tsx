@@ -32,16 +32,17 @@ function WalletHeader(): ReactElement {
       <OpenPaymentRows />
       <WalletActions />
       <SafetyNotice />
-      <View className="-mb-3 -mr-2 -mt-1 flex-row flex-wrap items-center justify-end">
-        <Text variant="heading" className="grow">
-          {t('history.title')}
-        </Text>
-        <Button
-          variant="ghost"
-          size="pill"
-          label={t('check.title')}
-          onPress={() => navigation.navigate('CheckReceipt')}
-        />
+      <View className="-mb-3 -mr-2 -mt-1 flex-row items-center">
+        <View className="flex-1 flex-row flex-wrap items-center justify-between">
+          <Text variant="heading">{t('history.title')}</Text>
+          <Button
+            variant="ghost"
+            size="pill"
+            label={t('check.title')}
+            className="max-w-full"
+            onPress={() => navigation.navigate('CheckReceipt')}
+          />
+        </View>
         <IconButton
           icon={Search}
           tone="accent"
