@@ -88,7 +88,7 @@ it('announces a call in the background, and replaces that with the missed call',
 it('is silent on a topic switched off in Settings, but never on security', async () => {
   act(() => navigation().navigate('Settings'));
   for (const name of ['Messages', 'Calls', 'Money']) {
-    fireEvent.press(await screen.findByRole('switch', {name}));
+    fireEvent(await screen.findByRole('switch', {name}), 'valueChange', false);
   }
   await peerWrites('Hello');
   await screen.findByText('Hello', {includeHiddenElements: true});

@@ -1,5 +1,7 @@
-import type {ComponentType} from 'react';
+import type {ReactElement} from 'react';
 import LinearGradient from 'react-native-linear-gradient';
 import type {GradientProps} from './types';
 
-export const Gradient: ComponentType<GradientProps> = LinearGradient;
+export function Gradient(props: GradientProps): ReactElement {
+  return <LinearGradient {...props} />;
+}
