@@ -1,4 +1,5 @@
 import type {AppFeature} from '@navigation/routes';
+import {CallWatcher} from './presentation/components/CallWatcher';
 import {CallScreen} from './presentation/screens/CallScreen';
 import {DialScreen} from './presentation/screens/DialScreen';
 
@@ -10,4 +11,5 @@ declare module '@navigation/routes' {
 
 export const callsFeature: AppFeature = {
   screens: {Dial: DialScreen, Call: CallScreen},
+  background: [CallWatcher],
 };

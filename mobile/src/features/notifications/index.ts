@@ -1,5 +1,6 @@
 import type {AppFeature} from '@navigation/routes';
+import {Notifier} from './presentation/Notifier';
 
 export {NotificationSettings} from './presentation/NotificationSettings';
 
-export const notificationsFeature: AppFeature = {};
+export const notificationsFeature: AppFeature = {background: [Notifier]};
