@@ -1,16 +1,17 @@
+/* The Latin, phonetic and currency ranges of ../assets/fonts, under the licence there. */
 @font-face {
   font-family: Inter-Regular;
-  src: url('../assets/fonts/Inter-Regular.ttf');
+  src: url('./fonts/Inter-Regular.woff2');
   font-display: swap;
 }
 @font-face {
   font-family: Inter-SemiBold;
-  src: url('../assets/fonts/Inter-SemiBold.ttf');
+  src: url('./fonts/Inter-SemiBold.woff2');
   font-display: swap;
 }
 @font-face {
   font-family: Inter-Bold;
-  src: url('../assets/fonts/Inter-Bold.ttf');
+  src: url('./fonts/Inter-Bold.woff2');
   font-display: swap;
 }
 html,

@@ -14,7 +14,6 @@ export interface SendParams {
 
 export interface InvoiceEditorParams {
   invoiceId?: string;
-  customerId?: string;
   prefill?: {
     customerName?: string;
     items?: {description: string; quantity: string; unitPriceMinor: number}[];

@@ -1,4 +1,4 @@
-import {serverUrl} from '@api';
+import {useImageUri} from '@api/images';
 import type {ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {Text} from './Text';
@@ -16,6 +16,7 @@ function initialsOf(name: string): string {
 
 /** The initials lie under the photo, so they show while it loads and if it never does. */
 export function Avatar({name, photoUrl, size = 44}: AvatarProps): ReactElement {
+  const {uri} = useImageUri(photoUrl, 'thumb');
   return (
     <View
       aria-hidden
@@ -28,9 +29,7 @@ export function Avatar({name, photoUrl, size = 44}: AvatarProps): ReactElement {
         style={{fontSize: size * 0.36, lineHeight: size * 0.5}}>
         {initialsOf(name)}
       </Text>
-      {photoUrl ? (
-        <Image source={{uri: serverUrl(photoUrl)}} style={StyleSheet.absoluteFill} />
-      ) : null}
+      {uri ? <Image source={{uri}} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }

@@ -1,3 +1,15 @@
 import type {AppFeature} from '@navigation/routes';
+import {AccountsScreen} from './presentation/screens/AccountsScreen';
+import {ComposeScreen} from './presentation/screens/ComposeScreen';
+import {FeedScreen} from './presentation/screens/FeedScreen';
 
-export const feedFeature: AppFeature = {tab: {screen: () => null}};
+declare module '@navigation/routes' {
+  interface RouteParams {
+    FeedAccounts: undefined;
+  }
+}
+
+export const feedFeature: AppFeature = {
+  tab: {screen: FeedScreen},
+  screens: {Compose: ComposeScreen, FeedAccounts: AccountsScreen},
+};

@@ -29,9 +29,7 @@ export const auth = {
     handleRule: 'Use 3 to 20 letters (a to z), digits or underscores.',
     country: 'Country',
     currency: 'Your wallet will use {{currency}}.',
-    addPhoto: 'Add a photo',
-    changePhoto: 'Change photo',
-    removePhoto: 'Remove photo',
+    photo: 'Photo (optional)',
     otherAccount: 'Use another number',
   },
   signOut: {

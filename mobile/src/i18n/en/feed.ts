@@ -1,6 +1,5 @@
 export const feed = {
   title: 'Feed',
-  write: 'Post',
   newPosts: 'Show new posts',
   empty: {title: 'Nothing here yet', message: 'Follow people and businesses to see their posts.'},
   business: 'Business',

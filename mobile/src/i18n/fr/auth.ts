@@ -31,9 +31,7 @@ export const auth: typeof english = {
     handleRule: 'Utilisez 3 à 20 lettres sans accent, chiffres ou tirets bas.',
     country: 'Pays',
     currency: 'Votre portefeuille sera en {{currency}}.',
-    addPhoto: 'Ajouter une photo',
-    changePhoto: 'Changer de photo',
-    removePhoto: 'Retirer la photo',
+    photo: 'Photo (facultative)',
     otherAccount: 'Utiliser un autre numéro',
   },
   signOut: {

@@ -2,7 +2,6 @@ import type {feed as english} from '../en/feed';
 
 export const feed: typeof english = {
   title: 'Actus',
-  write: 'Écrire',
   newPosts: 'Voir les nouveautés',
   empty: {
     title: 'Rien pour l’instant',

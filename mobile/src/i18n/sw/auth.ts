@@ -31,9 +31,7 @@ export const auth: typeof english = {
     handleRule: 'Tumia herufi (a hadi z), tarakimu au mistari ya chini 3 hadi 20.',
     country: 'Nchi',
     currency: 'Pochi yako itatumia {{currency}}.',
-    addPhoto: 'Weka picha',
-    changePhoto: 'Badilisha picha',
-    removePhoto: 'Ondoa picha',
+    photo: 'Picha (si lazima)',
     otherAccount: 'Tumia namba nyingine',
   },
   signOut: {

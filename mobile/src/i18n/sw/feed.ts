@@ -2,7 +2,6 @@ import type {feed as english} from '../en/feed';
 
 export const feed: typeof english = {
   title: 'Habari',
-  write: 'Andika',
   newPosts: 'Onyesha machapisho mapya',
   empty: {title: 'Bado hakuna kitu', message: 'Fuata watu na biashara ili uone machapisho yao.'},
   business: 'Biashara',

@@ -8,10 +8,11 @@ import {
 import {api, errorText, isProblem} from '@api';
 import {FormCountry, FormText, useLeaveGuard, useZodForm} from '@components/form';
 import {Button, Card, ErrorNotice} from '@components/ui';
+import {PhotoField, saveProfilePhoto, type LocalPhoto} from '@features/media';
 import {currentLanguage} from '@i18n';
 import {currentUser, setUser} from '@store/session';
 import {useMutation} from '@tanstack/react-query';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSignInCountry} from '../../data/signIn';
 
@@ -33,12 +34,16 @@ export function ProfileForm({submitLabel, onSaved}: ProfileFormProps): ReactElem
     },
     {handle: t('profile.handleRule')},
   );
-  const leave = useLeaveGuard(form.formState.isDirty);
+  // Undefined leaves the photo as it is; null removes it.
+  const [photo, setPhoto] = useState<LocalPhoto | null>();
+  const leave = useLeaveGuard(form.formState.isDirty || photo !== undefined);
   const country = form.watch('country');
 
   const save = useMutation({
-    mutationFn: (profile: ProfileRequest) =>
-      api.put<User>('/me', {...profile, language: currentLanguage()}),
+    mutationFn: async (profile: ProfileRequest): Promise<User> => {
+      const saved = await api.put<User>('/me', {...profile, language: currentLanguage()});
+      return photo === undefined ? saved : {...saved, photoUrl: await saveProfilePhoto(photo)};
+    },
     onSuccess: saved => {
       setUser(saved);
       if (onSaved) leave(onSaved);
@@ -80,6 +85,12 @@ export function ProfileForm({submitLabel, onSaved}: ProfileFormProps): ReactElem
               ? t('profile.currency', {currency: countryOf(country).currency})
               : undefined
           }
+        />
+        <PhotoField
+          shape="round"
+          label={t('profile.photo')}
+          value={photo === undefined ? (user?.photoUrl ?? null) : photo}
+          onChange={setPhoto}
         />
       </Card>
       {!isProblem(save.error, 'handle_taken') && <ErrorNotice error={save.error} />}

@@ -1,0 +1,108 @@
+import type {User} from '@amps/core';
+import {endSession, restoreSession, setTokens, startSession, useSession} from '@store/session';
+import {onSignOut} from '@store/signOutHooks';
+import {waitFor} from '@testing-library/react-native';
+import {Axios} from 'axios';
+import {api, ApiError, keepSocketConnected, socket} from '.';
+import {phone} from '../../test/phone';
+import {startSandbox, type Account, type Sandbox} from '../../test/sandbox';
+
+let sandbox: Sandbox;
+let ama: Account;
+let people = 0;
+const requests = jest.spyOn(Axios.prototype, 'request');
+
+const refreshes = () =>
+  requests.mock.calls.filter(([request]) => (request as {url?: string}).url === '/auth/refresh')
+    .length;
+const expireAccess = () => setTokens({accessToken: 'expired', refreshToken: ama.refreshToken});
+const fiveReads = () => Promise.allSettled(Array.from({length: 5}, () => api.get<User>('/me')));
+
+beforeAll(async () => {
+  sandbox = await startSandbox();
+});
+afterAll(() => sandbox.stop());
+
+beforeEach(async () => {
+  ama = await sandbox.signUp(`ama${++people}`);
+  await startSession({
+    accessToken: ama.accessToken,
+    refreshToken: ama.refreshToken,
+    user: ama.user,
+  });
+  requests.mockClear();
+});
+
+it('shares one refresh among five requests that get 401 together', async () => {
+  await expireAccess();
+  expect(await fiveReads()).toEqual(Array(5).fill({status: 'fulfilled', value: ama.user}));
+  expect(refreshes()).toBe(1);
+});
+
+it('stays signed in when the reply to a refresh is lost, and recovers with the same token', async () => {
+  await expireAccess();
+  phone.network.loseNextReply(/^POST \/auth\/refresh/);
+  await expect(api.get('/me')).rejects.toMatchObject({outcome: 'unknown'});
+  expect(useSession.getState().user).toEqual(ama.user);
+
+  expect(await fiveReads()).toEqual(Array(5).fill({status: 'fulfilled', value: ama.user}));
+  expect(refreshes()).toBe(2);
+});
+
+it('keeps the rotated tokens in the keystore, and none in plain storage', async () => {
+  await expireAccess();
+  await api.get('/me');
+  const {tokens} = useSession.getState();
+  useSession.setState({tokens: null});
+  await restoreSession();
+  expect(useSession.getState().tokens).toEqual(tokens);
+  expect(tokens?.refreshToken).not.toBe(ama.refreshToken);
+  expect([...phone.storage.values()].join()).not.toContain(tokens?.refreshToken);
+});
+
+it('signs out once when the refresh is refused, even if a hook fails', async () => {
+  const run = jest.fn().mockRejectedValue(new Error('disk full'));
+  const stop = onSignOut({run});
+  await setTokens({accessToken: 'expired', refreshToken: 'revoked'});
+  await fiveReads();
+  await waitFor(() =>
+    expect(useSession.getState()).toMatchObject({tokens: null, endedBy: 'forced'}),
+  );
+  expect(run.mock.calls).toEqual([[{userId: ama.user.id, reason: 'forced'}]]);
+  stop();
+});
+
+it("never repeats one user's request as the next user", async () => {
+  const kofi = await sandbox.signUp('kofi');
+  await expireAccess();
+  const late = api
+    .put('/me', {displayName: 'Ama', handle: 'ama_renamed', country: 'GH'})
+    .catch(error => error);
+  await endSession('chosen');
+  await startSession({
+    accessToken: kofi.accessToken,
+    refreshToken: kofi.refreshToken,
+    user: kofi.user,
+  });
+  expect(await late).toMatchObject({code: 'unauthorized'});
+  expect(await api.get('/me')).toEqual(kofi.user);
+});
+
+it('connects the socket after renewing a token that its handshake refused', async () => {
+  await expireAccess();
+  const stop = keepSocketConnected();
+  await new Promise<void>(resolve => socket.once('connect', resolve));
+  stop();
+  expect(refreshes()).toBe(1);
+  expect(socket.active).toBe(false);
+});
+
+it.each([
+  [422, {type: 'x', title: 'x', status: 422, code: 'insufficient_balance'}, 'refused'],
+  [422, {type: 'x', title: 'x', status: 422, code: 'from_a_newer_server'}, 'refused'],
+  [503, {type: 'x', title: 'x', status: 503, code: 'busy'}, 'unknown'],
+  [403, '<html>Buy a data bundle</html>', 'unknown'],
+  [undefined, undefined, 'unknown'],
+])('reads status %s with %j as %s', (status, body, outcome) => {
+  expect(new ApiError(status, body).outcome).toBe(outcome);
+});
