@@ -1,6 +1,7 @@
 import type {AppFeature} from '@navigation/routes';
 import {biometrics} from '@services/biometrics';
 import {onSignOut} from '@store/signOutHooks';
+import {eraseSavedIntents} from './data/intents';
 import {ResumedPaymentSheet} from './presentation/components/OpenPayments';
 import {PaymentWatcher} from './presentation/components/PaymentWatcher';
 
@@ -24,5 +25,6 @@ export {useSpendingCheck} from './presentation/hooks/useSpendingCheck';
 
 // The phone holds one key, which must not sign for whoever signs in next.
 onSignOut({run: () => biometrics.deleteKey()});
+onSignOut({run: ({userId, reason}) => reason === 'deleted' && eraseSavedIntents(userId)});
 
 export const paymentsFeature: AppFeature = {background: [PaymentWatcher, ResumedPaymentSheet]};

@@ -29,7 +29,6 @@ export const payments = {
     sending: 'Sending…',
     unknown: 'Pending: checking',
     unseen: 'Not received by Amps yet',
-    paid: 'Received by Amps',
     refused: 'Not sent',
     cancelled: 'Cancelled',
   },
@@ -41,7 +40,7 @@ export const payments = {
       'We do not know yet if the money moved. Do not pay again. We will check as soon as you have a connection, even if you close the app first.',
     unseen:
       'No money has moved so far. Send it again: it can only be paid once. Or cancel it, so that it cannot arrive late.',
-    paid: 'It arrived once. Its receipt shows the status.',
+    paid: 'Amps received it once. The receipt has the details.',
     refused: 'No money moved.',
     cancelled: 'No money moved, and this payment can no longer go through.',
   },
@@ -103,7 +102,7 @@ export const payments = {
   blocks: {
     locked: 'Payments are locked',
     lockedFor:
-      'The PIN was wrong five times. Try again in {{countdown}}. Your money is safe, and you can still receive.',
+      'The PIN was wrong five times. Try again in {{countdown}} min. Your money is safe, and you can still receive.',
     lockedAWhile: 'The PIN was wrong five times. The lock lasts 30 minutes.',
     frozen: 'Your wallet is frozen',
     frozenHint: 'Money can come in, but none can go out until you unfreeze it.',

@@ -61,7 +61,7 @@ export const wallet = {
     notePlaceholder: 'What is it for? (optional)',
     badNote: 'The note has a hidden character that cannot be sent. Type it again.',
     addMoney: 'Add money first',
-    firstTime: 'You have not paid {{name}} before. Check the name: you cannot take it back.',
+    firstTime: 'You have not paid {{name}} before. Check the name: you cannot take money back.',
     repeat: 'You already sent {{amount}} to {{name}} at {{time}}. This would be a second payment.',
     otherCurrency: '{{name}} uses {{theirs}}, and will get {{currency}}. It is not converted.',
   },

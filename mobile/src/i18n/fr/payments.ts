@@ -31,7 +31,6 @@ export const payments: typeof english = {
     sending: 'Envoi…',
     unknown: 'En attente : vérification',
     unseen: 'Pas encore reçu par Amps',
-    paid: 'Reçu par Amps',
     refused: 'Non envoyé',
     cancelled: 'Annulé',
   },
@@ -43,7 +42,7 @@ export const payments: typeof english = {
       'Nous ne savons pas encore si l’argent est parti. Ne payez pas une seconde fois. Nous vérifierons dès le retour de la connexion, même si vous fermez l’application d’ici là.',
     unseen:
       'Aucun argent n’a bougé pour l’instant. Réessayez : ce paiement ne peut passer qu’une fois. Ou annulez-le, pour qu’il n’arrive pas en retard.',
-    paid: 'Il est arrivé une seule fois. Son reçu en donne l’état.',
+    paid: 'Amps l’a reçu une seule fois. Le reçu donne les détails.',
     refused: 'Aucun argent n’a bougé.',
     cancelled: 'Aucun argent n’a bougé, et ce paiement ne peut plus passer.',
   },
@@ -106,7 +105,7 @@ export const payments: typeof english = {
   blocks: {
     locked: 'Les paiements sont bloqués',
     lockedFor:
-      'Code PIN erroné cinq fois. Réessayez dans {{countdown}}. Votre argent est en sécurité et vous pouvez toujours en recevoir.',
+      'Code PIN erroné cinq fois. Réessayez dans {{countdown}} min. Votre argent est en sécurité et vous pouvez toujours en recevoir.',
     lockedAWhile: 'Code PIN erroné cinq fois. Le blocage dure 30 minutes.',
     frozen: 'Votre portefeuille est gelé',
     frozenHint: 'L’argent peut entrer, mais rien ne sort avant que vous le dégeliez.',

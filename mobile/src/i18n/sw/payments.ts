@@ -31,7 +31,6 @@ export const payments: typeof english = {
     sending: 'Inatuma…',
     unknown: 'Inasubiri: tunakagua',
     unseen: 'Amps haijapokea bado',
-    paid: 'Amps imepokea',
     refused: 'Haijatumwa',
     cancelled: 'Imeghairiwa',
   },
@@ -43,7 +42,7 @@ export const payments: typeof english = {
       'Hatujui bado kama pesa zimehama. Usilipe tena. Tutakagua mara tu utakapopata mtandao, hata ukifunga programu kwanza.',
     unseen:
       'Hakuna pesa zilizohama hadi sasa. Tuma tena: yanaweza kulipwa mara moja tu. Au yaghairi, ili yasifike baadaye.',
-    paid: 'Yamefika mara moja. Risiti yake inaonyesha hali.',
+    paid: 'Amps imeyapokea mara moja. Risiti ina maelezo.',
     refused: 'Hakuna pesa zilizohama.',
     cancelled: 'Hakuna pesa zilizohama, na malipo haya hayawezi tena kupita.',
   },
@@ -105,7 +104,7 @@ export const payments: typeof english = {
   blocks: {
     locked: 'Malipo yamefungwa',
     lockedFor:
-      'PIN ilikosewa mara tano. Jaribu tena baada ya {{countdown}}. Pesa zako ziko salama, na bado unaweza kupokea.',
+      'PIN ilikosewa mara tano. Jaribu tena baada ya dakika {{countdown}}. Pesa zako ziko salama, na bado unaweza kupokea.',
     lockedAWhile: 'PIN ilikosewa mara tano. Kufungwa hudumu dakika 30.',
     frozen: 'Pochi yako imesimamishwa',
     frozenHint: 'Pesa zinaweza kuingia, lakini hazitoki hadi uifungue.',

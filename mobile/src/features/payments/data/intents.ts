@@ -74,6 +74,10 @@ export function reopenPayments(intents: Intent[]): void {
   update(payments => [...reopened, ...payments]);
 }
 
+export async function eraseSavedIntents(userId: string): Promise<void> {
+  await Promise.all((await readSavedIntents(userId)).map(forgetIntent));
+}
+
 /** For sign-out. The rows stay on disk for this user's next sign-in. */
 export function unloadPayments(): void {
   update(() => []);

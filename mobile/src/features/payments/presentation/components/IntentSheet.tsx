@@ -12,7 +12,7 @@ import {isOutcome} from '../../domain/progress';
 import {usePaymentFlow} from '../hooks/usePaymentFlow';
 import {BlockNotice} from './BlockNotice';
 import {PaymentPin} from './PaymentPin';
-import {PaymentProgress} from './PaymentProgress';
+import {PaymentProgress, useProgressTitle} from './PaymentProgress';
 import {PaymentReview, type ReviewDetails} from './PaymentReview';
 
 export interface PaymentHandlers {
@@ -35,6 +35,7 @@ export function IntentSheet(props: IntentSheetProps): ReactElement {
   const {order} = intent;
   const {t} = useTranslation('payments');
   const {t: tc} = useTranslation();
+  const titleOf = useProgressTitle();
   const online = useOnline();
   const status = useSecurityStatus().data;
   const flow = usePaymentFlow(intent, visible);
@@ -71,8 +72,7 @@ export function IntentSheet(props: IntentSheetProps): ReactElement {
   );
 
   function step(): {title: string; body: ReactNode; footer?: ReactNode} {
-    // Offline, the pad gives way to the review, so that no PIN is typed in vain.
-    if (flow.pinStep && isOpen && (online || progress?.state === 'sending')) {
+    if (flow.pinStep && isOpen) {
       return {
         title: progress?.state === 'sending' ? t('progress.sending') : t(`titles.${order.action}`),
         body: <PaymentPin order={order} flow={flow} onLeave={onClose} />,
@@ -120,7 +120,7 @@ export function IntentSheet(props: IntentSheetProps): ReactElement {
       cancelled: <Button label={tc('done')} onPress={onClose} />,
     };
     return {
-      title: t(`progress.${progress.state}`),
+      title: titleOf(progress),
       body: (
         <>
           {isRepeat && <Notice tone="warning" message={t('alreadyStarted')} />}

@@ -1,12 +1,11 @@
 import {IconDisc, ListRow, StatusPill} from '@components/ui';
 import {useAppNavigation} from '@navigation/routes';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {create} from 'zustand';
 import {useOpenPayments, type OpenPayment} from '../../data/intents';
 import type {Intent} from '../../domain/order';
 import {IntentSheet} from './IntentSheet';
-import {PROGRESS_LOOKS, useOrderSummary} from './PaymentProgress';
+import {PROGRESS_LOOKS, useOrderSummary, useProgressTitle} from './PaymentProgress';
 
 const useResumed = create<{intent?: Intent; visible: boolean; serial: number}>(() => ({
   visible: false,
@@ -43,14 +42,14 @@ export function ResumedPaymentSheet(): ReactElement | null {
 }
 
 function OpenPaymentRow({intent, progress}: OpenPayment): ReactElement {
-  const {t} = useTranslation('payments');
+  const titleOf = useProgressTitle();
   const look = PROGRESS_LOOKS[progress.state];
   return (
     <ListRow
       testID="open-payment"
       leading={<IconDisc {...look} />}
       title={useOrderSummary(intent.order)}
-      subtitle={<StatusPill label={t(`progress.${progress.state}`)} tone={look.tone} />}
+      subtitle={<StatusPill label={titleOf(progress)} tone={look.tone} />}
       chevron
       onPress={() => resumePayment(intent)}
     />

@@ -1,13 +1,15 @@
+import {RECEIPT_WORDS} from '@amps/core';
 import {problemText} from '@api';
 import {IconDisc, Text, useMoneyText, type IconType, type StatusTone} from '@components/ui';
+import {useLanguage} from '@i18n';
 import {useOnline} from '@services/connectivity';
 import {useColors} from '@theme';
 import {formatDateTime} from '@utils/dates';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
@@ -19,7 +21,7 @@ export const PROGRESS_LOOKS: Record<Progress['state'], {icon: IconType; tone: St
   sending: {icon: Clock, tone: 'accent'},
   unknown: {icon: Clock, tone: 'warning'},
   unseen: {icon: CloudOff, tone: 'warning'},
-  paid: {icon: CircleCheck, tone: 'accent'},
+  paid: {icon: ReceiptText, tone: 'accent'},
   refused: {icon: CircleAlert, tone: 'danger'},
   cancelled: {icon: Ban, tone: 'neutral'},
 };
@@ -29,6 +31,16 @@ export function useOrderSummary({action, amountMinor, currency, partyName}: Paym
   const {t} = useTranslation('payments');
   const moneyText = useMoneyText();
   return t(`summary.${action}`, {amount: moneyText(amountMinor, currency), name: partyName});
+}
+
+/** Once the server has the payment, its own status is the news. */
+export function useProgressTitle(): (progress: Progress) => string {
+  const {t} = useTranslation('payments');
+  const {statuses} = RECEIPT_WORDS[useLanguage()];
+  return progress =>
+    progress.state === 'paid'
+      ? statuses[progress.transaction.status]
+      : t(`progress.${progress.state}`);
 }
 
 /** Says exactly what is known about a payment that has been sent. */

@@ -2,6 +2,7 @@ import {textToSign, type Proof} from '@amps/core';
 import {isProblem} from '@api';
 import {toast, useMoneyText} from '@components/ui';
 import {biometrics} from '@services/biometrics';
+import {connectivityStore} from '@services/connectivity';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBiometricApproval} from '../../data/deviceKey';
@@ -75,6 +76,8 @@ export function usePaymentFlow(intent: Intent, visible: boolean): PaymentFlow {
   }
 
   async function submitPin(pin: string, {enrol}: {enrol: boolean}): Promise<void> {
+    // The connection dropped while she typed. The step before this one says so.
+    if (!connectivityStore.getState().online) return setPinStep(null);
     try {
       await submitPayment(intent, {pin});
     } catch (refusal) {

@@ -1,5 +1,6 @@
 import {receiptHtml, type ReceiptInput} from '@amps/core';
-import {Button, ErrorNotice, Text} from '@components/ui';
+import {errorText} from '@api';
+import {Button, toast} from '@components/ui';
 import {ReturnSheet} from '@features/payments';
 import {useAppNavigation} from '@navigation/routes';
 import {useOnline} from '@services/connectivity';
@@ -12,24 +13,27 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+const PILL = {variant: 'secondary', size: 'pill', className: 'max-w-full grow'} as const;
+
 export function ReceiptActions(input: ReceiptInput): ReactElement {
   const {t} = useTranslation('wallet');
   const navigation = useAppNavigation();
   const online = useOnline();
   const {receipt} = input;
-  const {action, direction, status, counterpartyId, relatedId, amountMinor, currency} = receipt;
+  const {action, direction, counterpartyId, relatedId, amountMinor, currency} = receipt;
   const [isReturning, setReturning] = useState(false);
   const pdf = useMutation({
     mutationFn: () =>
       printing.sharePdf({html: receiptHtml(input), name: `amps-${receipt.reference}`}),
+    onError: error => toast(errorText(error), 'danger'),
   });
   const isMyTransfer = action === 'transfer' && direction === 'out';
   const undoesAnother = action === 'return' || action === 'reversal';
   return (
-    <View className="gap-2">
+    <View className="flex-row flex-wrap gap-2 py-1">
       {isMyTransfer && counterpartyId && (
         <Button
-          variant="secondary"
+          {...PILL}
           icon={Repeat}
           label={t('receipt.sendAgain')}
           disabled={!online}
@@ -42,16 +46,16 @@ export function ReceiptActions(input: ReceiptInput): ReactElement {
         />
       )}
       <Button
-        variant="secondary"
+        {...PILL}
         icon={FileDown}
-        label={t('receipt.pdf')}
+        label="PDF"
+        aria-label={t('receipt.pdf')}
         loading={pdf.isPending}
         onPress={pdf.mutate}
       />
-      <ErrorNotice error={pdf.error} />
       {receipt.returnable && (
         <Button
-          variant="secondary"
+          {...PILL}
           icon={Undo}
           label={t('receipt.return')}
           disabled={!online}
@@ -60,15 +64,10 @@ export function ReceiptActions(input: ReceiptInput): ReactElement {
       )}
       {undoesAnother && relatedId && (
         <Button
-          variant="ghost"
+          {...PILL}
           label={t('receipt.original')}
           onPress={() => navigation.push('Receipt', {transactionId: relatedId})}
         />
-      )}
-      {isMyTransfer && status === 'completed' && (
-        <Text variant="caption" className="text-center">
-          {t('receipt.wrongPerson')}
-        </Text>
       )}
       <ReturnSheet payment={isReturning ? receipt : null} onClose={() => setReturning(false)} />
     </View>

@@ -14,7 +14,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -55,7 +55,10 @@ function Reference({label, value}: {label: string; value: string}): ReactElement
   );
 }
 
-export function ReceiptCard(input: ReceiptInput): ReactElement {
+export function ReceiptCard({
+  children,
+  ...input
+}: ReceiptInput & {children: ReactNode}): ReactElement {
   const {t} = useTranslation('wallet');
   const moneyText = useMoneyText();
   const {receipt, language} = input;
@@ -87,6 +90,7 @@ export function ReceiptCard(input: ReceiptInput): ReactElement {
         )}
       </View>
       {reference && <Reference {...reference} />}
+      {children}
       <View testID="receipt-rows">
         {rows.map(row => (
           <DetailRow key={row.label} {...row} />

@@ -1,6 +1,6 @@
 import {receiptText, type Transaction} from '@amps/core';
 import {errorText} from '@api';
-import {Button, Notice, QueryView, Screen, toast} from '@components/ui';
+import {Button, Notice, QueryView, Screen, Text, toast} from '@components/ui';
 import {useTransaction} from '@features/payments';
 import {useAppNavigation, type ScreenProps} from '@navigation/routes';
 import {useOnline} from '@services/connectivity';
@@ -22,11 +22,19 @@ function ReceiptBody({
 }): ReactElement {
   const {t} = useTranslation('wallet');
   const input = useReceiptInput(transaction);
+  const {action, direction, status} = transaction;
+  const isRegrettable = action === 'transfer' && direction === 'out' && status === 'completed';
   return (
     <>
       {!isLive && <Notice tone="neutral" message={t('receipt.saved')} />}
-      <ReceiptCard {...input} />
-      <ReceiptActions {...input} />
+      <ReceiptCard {...input}>
+        <ReceiptActions {...input} />
+      </ReceiptCard>
+      {isRegrettable && (
+        <Text variant="caption" className="text-center">
+          {t('receipt.wrongPerson')}
+        </Text>
+      )}
       <ReceiptQr {...input} />
     </>
   );

@@ -15,13 +15,15 @@ import {HistoryList} from '../components/HistoryList';
 import {SafetyNotice} from '../components/SafetyNotice';
 import {WalletActions} from '../components/WalletActions';
 
+const OLD_AFTER_MS = 5 * 60_000;
+
 function WalletHeader(): ReactElement {
   const {t} = useTranslation('wallet');
   const navigation = useAppNavigation();
   const online = useOnline();
   const query = useWallet();
-  const isStale =
-    !online || query.failureCount > 0 || (!query.isFetchedAfterMount && query.isFetching);
+  const isOld = Date.now() - query.dataUpdatedAt > OLD_AFTER_MS;
+  const isStale = !online || query.failureCount > 0 || (query.isFetching && isOld);
   return (
     <>
       <QueryView query={query}>
