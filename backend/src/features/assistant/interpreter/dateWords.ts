@@ -62,6 +62,8 @@ const TRANSLATIONS = IN_ENGLISH.map(
 );
 
 const UNIT = '(?:day|week|month|quarter|year)s?';
+const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
 const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 
 /** Folded text with its date words in English, in English order. */
@@ -78,6 +80,10 @@ export function dateWordsInEnglish(folded: string): string {
     .replace(new RegExp(`\\b(\\d+) last (${UNIT})`, 'g'), 'last $1 $2')
     .replace(
       new RegExp(`\\b((?:\\d+ )?${UNIT}|${WEEKDAY}) (last|next|this)\\b(?! (?:${UNIT}|\\d))`, 'g'),
+      '$2 $1',
+    )
+    .replace(
+      new RegExp(`\\b(${MONTH}) (${DAY}(?: ?(?:to|-) ?${DAY})?)\\b(?! ${MONTH}\\b)`, 'g'),
       '$2 $1',
     )
     .trim();

@@ -21,11 +21,12 @@ const leadIn =
   tuma mtumie toa rasimu ya mpya`);
 const beforeName =
   wordSet(`for to of pour a de au nom kwa ya ajili jina la mpya my our the le client cliente
-  customer mteja wangu named called : , ; -`);
-const afterName = wordSet(`for with of pour avec kwa ya za bought ordered took who has owes amenunua
+  customer mteja wangu named called : , ; - .`);
+const afterName =
+  wordSet(`for with of pour avec kwa ya za bought ordered took who has owes me amenunua
   alinunua : , ; - – ( @ at`);
 const titles =
-  wordSet(`mr mrs ms miss dr madam madame mme m mlle monsieur mama baba papa auntie aunty uncle
+  wordSet(`st ste mr mrs ms miss dr madam madame mme m mlle monsieur mama baba papa auntie aunty uncle
   chief alhaji hajia pastor oga bwana bi mzee dada kaka`);
 const particles = wordSet("& and et na de du van el al bin wa 's .");
 const closing = wordSet('please pls thanks thank you svp stp merci tafadhali asante . ! ? , ;');
@@ -33,7 +34,9 @@ const closing = wordSet('please pls thanks thank you svp stp merci tafadhali asa
 /** Reads a request for an invoice. What it does not say is left open, to be asked for. */
 export function readDraft(request: string, setting: Setting): Draft {
   const {terms, rest} = takeTerms(request, setting);
-  const tokens = trimmed(tokenize(rest, setting.currency));
+  const tokens = trimmed(
+    tokenize(rest.replace(/\b(?:items?|articles?|bidhaa) ?:/i, ';'), setting.currency),
+  );
   const keyword = tokens.findIndex(({folded}) => invoiceWord.test(folded));
   const before = tokens.slice(0, Math.max(keyword, 0));
   const after = tokens.slice(keyword + 1);
@@ -102,38 +105,27 @@ function splitCustomer(tokens: Token[], setting: Setting): {name: string | null;
 }
 
 function nameLength(body: Token[], {language}: Setting): number {
-  const found = body.findIndex(
-    (token, index) =>
-      index > 0 &&
-      (isCount(token) ||
-        afterName.has(token.folded) ||
-        token.text === 'à' ||
-        (token.folded === '.' && !titles.has(body[index - 1]?.folded ?? ''))),
-  );
-  if (found < 0) return body.length;
-  const head = body.slice(0, found);
-  const [stop, next] = body.slice(found);
-  const isPriceNext = next && isNumeric(next) && !(body[found + 2]?.kind === 'word');
-  const endsName =
-    stop && !isCount(stop) && (stop.kind === 'mark' && stop.folded !== '@' ? true : !isPriceNext);
-  if (endsName) return found;
+  const found = body.findIndex((token, index) => index > 0 && endsName(token, body[index - 1]));
+  const [stop, next] = found < 0 ? [] : body.slice(found);
+  if (!stop) return body.length;
+  if (stop.kind === 'mark' && stop.folded !== '@') return found;
 
   // Goods may stand between the name and the number: "Kofi delivery 10", "Juma mifuko 3".
+  const head = body.slice(0, found);
   const capitals = head.findLastIndex(({text}) => isCapital(text)) + 1;
   const isRun = head
     .slice(0, capitals)
-    .every(
-      token => isCapital(token.text) || particles.has(token.folded) || titles.has(token.folded),
-    );
+    .every(({text, folded}, index) => index === 0 || isCapital(text) || particles.has(folded));
   if (capitals > 0 && isRun) return capitals;
-  const goodsFollow =
-    stop &&
-    isCount(stop) &&
-    next?.kind === 'word' &&
-    !afterName.has(next.folded) &&
-    next.folded !== 'and';
-  if (goodsFollow && language !== 'sw') return found;
-  return Math.min(found, titles.has(head[0]?.folded ?? '') ? 2 : 1);
+  const isPrice = isCount(stop)
+    ? next?.kind !== 'word' || /^(at|and|et)$/.test(next.folded) || language === 'sw'
+    : isNumeric(next) && body[found + 2]?.kind !== 'word';
+  return isPrice ? Math.min(found, titles.has(head[0]?.folded ?? '') ? 2 : 1) : found;
+}
+
+function endsName(token: Token, before: Token | undefined): boolean {
+  if (token.folded === '.') return !titles.has(before?.folded ?? '');
+  return isCount(token) || afterName.has(token.folded) || token.text === 'à';
 }
 
 function isLeadIn({folded, kind}: Token): boolean {

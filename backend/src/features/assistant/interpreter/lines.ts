@@ -14,6 +14,10 @@ const links = wordSet(
 const measures = wordSet(
   'kg kgs g l ml cl litre litres liter liters m cm mm inch inches ft gb w kilo kilos',
 );
+const labels = wordSet(
+  'size no number taille numero namba grade room # order commande oda ref receipt',
+);
+const months = /^(?:jan|fe[bv]|ma[ryic]|a[pv]r|mei|ju[nli]|au?g|aou|sep|o[ck]t|nov|de[cs])/;
 const articles = wordSet('a an the le la les');
 
 export const saysEach =
@@ -104,6 +108,11 @@ function readLine(line: Token[], setting: Setting): DraftLine {
   // Swahili puts the count after the noun: "mifuko 3" is three bags, "usafiri 500" a fare.
   const countsNoun = setting.language === 'sw' && isBare && /^\d\d?$/.test(price.text);
   const isTimesCount = markers.some(({folded}) => times.has(folded)) && !goods.some(isCount);
+  // "order 1234" and "March 2027" name no price.
+  const label = goods.at(-1)?.folded ?? '';
+  const isLabel =
+    isBare && (labels.has(label) || (months.test(label) && /^20\d\d$/.test(price.text)));
+  if (isLabel) return {description: textOf(line), quantity: '1', unitPriceMinor: null};
   if (countsNoun || isTimesCount || (isBare && !isPriceTail)) {
     return {...readGoods(line, setting), unitPriceMinor: null};
   }
@@ -116,6 +125,9 @@ function readLine(line: Token[], setting: Setting): DraftLine {
   const minor = readPrice(price.text, setting);
   const said = phraseOf(markers);
   const isEach = saysEach.test(tail) && !saysTotal.test(tail);
+  // A dozen eggs at 2 each may come to 2 or to 24.
+  if (isEach && /\b(dozen|douzaine|dazeni)/.test(phraseOf(goods)) && !/do[uz]|daz/.test(tail))
+    throw new Unsure('wording', textOf(line));
   if (isEach && !goods.some(isCount) && /\s/.test(price.text))
     throw new Unsure('wording', textOf(line));
   if (quantity === '1' || isEach || /\b(each|kila|chacun)/.test(said))
@@ -147,7 +159,7 @@ function readGoods(tokens: Token[], setting: Setting): Goods {
     if (token.kind === 'word') return isCount(token) && (index === 0 || setting.language === 'sw');
     const isSize =
       measures.has(after?.folded ?? '') && (after?.glued || tokens.slice(0, index).some(isCount));
-    const isModel = /^(size|no|number|taille|numero|grade|room|#)$/.test(before?.folded ?? '');
+    const isModel = labels.has(before?.folded ?? '');
     return isNumeric(token) && (index === 0 || !(isSize || isModel));
   });
   const [count] = counts;

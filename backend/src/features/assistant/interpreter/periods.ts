@@ -76,17 +76,23 @@ function calendarSpan(text: string, today: string): Span | null {
     .replace(/\b(month|year|de|wa)\b ?/g, '')
     // chrono takes "may" for a month only after "in".
     .replace(/(?<!\d(?:st|nd|rd|th)? (?:of )?|in )\bmay\b(?! \d)/, 'in may');
-  const [found, another] = findDates(dated, today, false);
-  if (!found) {
+  // Read together, "20 feb to 5 march" would be taken for February 2005.
+  const found = dated
+    .split(/(?<!\b\d\d?(?:st|nd|rd|th)?) to /)
+    .flatMap(part => findDates(part, today, false));
+  const [opening, closing] = found;
+  if (!opening) {
     const year = /\b20\d\d\b/.exec(dated);
     return year && whole(dayFrom(`${year[0]}-01-01`), 'year');
   }
-  if (another) throw new Unsure('period', '');
-  const first = pastSpan(found.start, now);
-  if (!found.end) return first;
-  const last = pastSpan(found.end, now);
-  if (first[0].isAfter(last[1]) && !found.start.isCertain('year')) first[0].subtract(1, 'year');
-  return [first[0], last[1]];
+  if (found.length > 2 || (closing && !dated.includes(' to '))) throw new Unsure('period', '');
+  const [first] = pastSpan(opening.start, now);
+  const [, last] = pastSpan(closing?.start ?? opening.end ?? opening.start, now);
+  if (!opening.start.isCertain('year')) {
+    first.year(last.year());
+    if (first.isAfter(last)) first.subtract(1, 'year');
+  }
+  return [first, last];
 }
 
 /** Books are about the past, so "December" and "Friday" are the latest ones. */

@@ -138,6 +138,8 @@ export function textOf(tokens: Token[]): string {
 }
 
 export function readPrice(text: string, {currency, locale}: Setting): number {
+  // A phone or account number is no price.
+  if (/^0\d/.test(text)) throw new Unsure('amount', text);
   const reading = amountFromText(text, currency, locale);
   if (reading.ok) return reading.minor;
   throw new Unsure(reading.reason === 'invalid' ? 'amount' : reading.reason, text);

@@ -48,7 +48,8 @@ const SEND = [
   'mpe',
 ];
 
-export const ordersPayment = command(...MOVE_MONEY);
+// "Pay by Friday" gives a draft its due date.
+export const ordersPayment = command(`(?:${MOVE_MONEY.join('|')})(?! (?:by|before|within)\\b)`);
 export const ordersSending = command(`(?:${SEND.join('|')})(?![- ](?:me|us|moi|nous)\\b)`);
 export const mentionsPayment = anyOf(
   ...MOVE_MONEY,
@@ -88,6 +89,9 @@ export const ordersChange = command(
 );
 
 export const namesInvoice = anyOf(INVOICE_WORD);
+export const invoiceNumber = /\b(?:[a-z0-9]+-\d{5}|0\d{4})\b/;
+export const asksHow = /^(?:how (?:do|can|to)|comment)\b/;
+export const reportsSale = anyOf('sold', 'vendu', 'ni(?:me|li)m?uzi?a');
 export const asksQuestion = command(
   'how',
   'what\\S*',
@@ -165,11 +169,12 @@ export const ownDebts = anyOf(
   'je dois',
   'dois-je (?:a|payer)',
   'n(?:in)?adaiwa',
+  '\\w+nidai',
 );
 export const debtorName = [
   /\b(?:does|do|is) (.+?) (?:still )?ow(?:e|ing)\b/,
   /\b(?:has|did) (.+?) (?:paid|pay)\b/,
-  /\b(?:owed by|me doit(?: encore)?|(?:dette|solde) de|deni la|n(?:in)?amdai) (.+?)(?: kiasi| ngapi| ?\?|$)/,
+  /\b(?:owed by|me doit(?: encore)?|(?:dette|solde) de|deni la|n(?:in)?amdai) (.+?)(?: ni | kiasi| ngapi| ?\?|$)/,
   /^(?:combien |est-ce que |je,? )?(.+?) (?:me doit|anadaiwa|owes)\b/,
 ];
 export const nobodyInParticular = anyOf(
@@ -270,7 +275,7 @@ export const sales = anyOf(
   'turnover',
   'takings',
   'made',
-  '(?:i|we) (?:make|get|take)',
+  '(?:i|we) (?:make|get|take|invoiced?|bill(?:ed)?)',
   'c[ao]me in',
   'received?',
   'collect(?:ed)?',

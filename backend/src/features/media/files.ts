@@ -1,0 +1,45 @@
+import {imageSizeSchema, type ImageSize} from '@amps/core';
+import {mkdir, open, readFile, rm} from 'node:fs/promises';
+import {dirname, join} from 'node:path';
+
+function pathOf(dataDir: string, id: string, size: ImageSize): string {
+  return join(dataDir, 'media', id.slice(-2), `${id}-${size}.jpg`);
+}
+
+export async function writeFiles(
+  dataDir: string,
+  id: string,
+  files: Record<ImageSize, Buffer>,
+): Promise<void> {
+  for (const size of imageSizeSchema.options) {
+    const path = pathOf(dataDir, id, size);
+    await mkdir(dirname(path), {recursive: true, mode: 0o700});
+    const file = await open(path, 'w', 0o600);
+    try {
+      await file.writeFile(files[size]);
+      // The phone deletes its copy once the upload is acknowledged.
+      await file.sync();
+    } finally {
+      await file.close();
+    }
+  }
+}
+
+export async function readImageFile(
+  dataDir: string,
+  id: string,
+  size: ImageSize,
+): Promise<Buffer | null> {
+  try {
+    return await readFile(pathOf(dataDir, id, size));
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+    throw error;
+  }
+}
+
+export async function deleteFiles(dataDir: string, id: string): Promise<void> {
+  await Promise.all(
+    imageSizeSchema.options.map(size => rm(pathOf(dataDir, id, size), {force: true})),
+  );
+}
