@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {idSchema, instantSchema, textSchema} from './common';
 
-export const feedProblems = {self_follow: 422, follow_limit: 422, post_limit: 429} as const;
+export const feedProblems = {self_follow: 422, follow_limit: 422} as const;
 
 export const FEED_LIMITS = {characters: 1000, images: 4, postsPerHour: 30, follows: 1000} as const;
 

@@ -42,10 +42,8 @@ describe.each(Object.entries({fr, sw}))('%s', (_language, strings) => {
 });
 
 it('words each problem code in exactly one feature', () => {
-  const owners = (code: string) =>
-    Object.entries(en)
-      .filter(([, {problems}]) => code in problems || `${code}_other` in problems)
-      .map(([feature]) => feature);
+  const keys = flatten(en).map(([key]) => key.replace(/_other$/, ''));
+  const owners = (code: string) => keys.filter(key => key.endsWith(`.problems.${code}`));
   const faults = Object.keys(PROBLEM_STATUS)
     .map(code => [code, owners(code)] as const)
     .filter(([, features]) => features.length !== 1);

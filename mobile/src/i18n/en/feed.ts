@@ -48,6 +48,5 @@ export const feed = {
   problems: {
     self_follow: 'Your own posts are always in your feed.',
     follow_limit: 'You follow as many accounts as is allowed. Unfollow one first.',
-    post_limit: 'You have posted a lot in the last hour. You can post again at {{retryAt}}.',
   },
 };

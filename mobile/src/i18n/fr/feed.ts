@@ -53,7 +53,5 @@ export const feed: typeof english = {
   problems: {
     self_follow: 'Vos propres publications sont toujours dans vos actus.',
     follow_limit: 'Vous suivez le nombre maximal de comptes. Retirez-en un d’abord.',
-    post_limit:
-      'Vous avez beaucoup publié depuis une heure. Vous pourrez recommencer à {{retryAt}}.',
   },
 };

@@ -50,6 +50,5 @@ export const feed: typeof english = {
   problems: {
     self_follow: 'Machapisho yako huwa kwenye habari zako kila wakati.',
     follow_limit: 'Umefikia kikomo cha akaunti unazofuata. Acha kufuata moja kwanza.',
-    post_limit: 'Umechapisha sana katika saa iliyopita. Utaweza kuchapisha tena saa {{retryAt}}.',
   },
 };
