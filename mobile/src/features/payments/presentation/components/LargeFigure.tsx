@@ -3,10 +3,13 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 const FULL_SIZE = 36;
-const NARROW_MARKS = /[\s.,]/g;
-// Widths in ems of Inter Bold's tabular digits, and of its spaces and separators.
-const DIGIT_WIDTH = 0.69;
-const MARK_WIDTH = 0.3;
+
+/** No less than the character's width in Inter Bold, in ems. */
+function widthOf(character: string): number {
+  if (/[\s.,]/.test(character)) return 0.3;
+  if (/[MW]/.test(character)) return 1.05;
+  return /\d/.test(character) ? 0.66 : 0.78;
+}
 
 interface LargeFigureProps {
   text: string;
@@ -18,8 +21,7 @@ interface LargeFigureProps {
 /** An amount that shrinks to stay on one line: a figure broken or cut short would mislead. */
 export function LargeFigure({text, centred, ...props}: LargeFigureProps): ReactElement {
   const [room, setRoom] = useState<number>();
-  const wide = text.replace(NARROW_MARKS, '').length;
-  const ems = wide * DIGIT_WIDTH + (text.length - wide) * MARK_WIDTH;
+  const ems = Array.from(text, widthOf).reduce((sum, width) => sum + width, 0);
   const fontSize = room ? Math.min(FULL_SIZE, Math.floor(room / ems)) : FULL_SIZE;
   return (
     <View className="self-stretch" onLayout={event => setRoom(event.nativeEvent.layout.width)}>
