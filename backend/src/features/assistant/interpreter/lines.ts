@@ -116,12 +116,10 @@ function readLine(line: Token[], setting: Setting): DraftLine {
   if (countsNoun || isTimesCount || (isBare && !isPriceTail)) {
     return {...readGoods(line, setting), unitPriceMinor: null};
   }
-  // "3 x 2000 bags" and "3 bags at 2000 of cement" carry on after the price.
-  const trailing = isPriceTail ? [] : line.slice(priceAt + 1);
-  if (trailing.length > 0 && goods.some(token => !isCount(token)))
-    throw new Unsure('wording', textOf(line));
+  // "5000 for 3 months" and "3 x 2000 bags" could be read either way round.
+  if (!isPriceTail) throw new Unsure('wording', textOf(line));
 
-  const {description, quantity} = readGoods([...goods, ...trailing], setting);
+  const {description, quantity} = readGoods(goods, setting);
   const minor = readPrice(price.text, setting);
   const said = phraseOf(markers);
   const isEach = saysEach.test(tail) && !saysTotal.test(tail);

@@ -73,7 +73,7 @@ function calendarSpan(text: string, today: string): Span | null {
     .replace(/\b(?:between|entre|kati ya) (.+?) (?:and|et|na) /, '$1 to ')
     .replace(/\blast year\b/, String(now.year() - 1))
     .replace(/\bthis year\b/, String(now.year()))
-    .replace(/\b(month|year|de|wa)\b ?/g, '')
+    .replace(/\b(from|month|year|de|du|wa)\b ?/g, '')
     // chrono takes "may" for a month only after "in".
     .replace(/(?<!\d(?:st|nd|rd|th)? (?:of )?|in )\bmay\b(?! \d)/, 'in may');
   // Read together, "20 feb to 5 march" would be taken for February 2005.
@@ -85,7 +85,9 @@ function calendarSpan(text: string, today: string): Span | null {
     const year = /\b20\d\d\b/.exec(dated);
     return year && whole(dayFrom(`${year[0]}-01-01`), 'year');
   }
-  if (found.length > 2 || (closing && !dated.includes(' to '))) throw new Unsure('period', '');
+  const isClock = found.some(({start}) => start.isCertain('hour'));
+  if (isClock || found.length > 2 || (closing && !dated.includes(' to ')))
+    throw new Unsure('period', '');
   const [first] = pastSpan(opening.start, now);
   const [, last] = pastSpan(closing?.start ?? opening.end ?? opening.start, now);
   if (!opening.start.isCertain('year')) {

@@ -59,7 +59,8 @@ const dueMarker = new RegExp(
 );
 // These also stand before names and things, so they mark a date only at the end, after the prices.
 const weakDueMarker =
-  /(?<=\d.*)(?:[,;] ?|\b(?:by|before|for|on|pour|avant|d'ici|kabla ya) | (?=(?:in|within|dans|sous|ndani ya) ))/g;
+  /(?<=\d.*)(?:[,;] |\b(?:by|before|for|on|pour|avant|d'ici|kabla ya) | (?=(?:in|within|dans|sous|ndani ya) ))/g;
+const duration = /^(?:\d+|a) (?:day|week|month|year)s?\W*$/;
 const beforeDate =
   /^(?:[ :]|(?:is|on|by|before|for|of|pour|avant|au|le|a|d'ici|ni|kabla ya|ifikapo|siku ya)\b)+/;
 
@@ -89,6 +90,8 @@ function takeDueDate(text: string, today: string): {terms: Terms; rest: string} 
     const start = match.index + match[0].length;
     const clause = /^(?:[^,;]|, (?=20\d\d ?(?:[,;.]|$)))*/.exec(folded.slice(start))?.[0] ?? '';
     const end = start + clause.length;
+    // "5000 for 3 months" says what was sold, not when to pay.
+    if (!marker && !match[0].startsWith('d') && duration.test(dateWordsInEnglish(clause))) continue;
     const dueDate = readDueDate(
       match[0].endsWith('net') ? `${parseInt(clause)} days` : clause,
       today,
