@@ -17,6 +17,7 @@ export interface InvoiceEditorParams {
   prefill?: {
     customerName?: string;
     items?: {description: string; quantity: string; unitPriceMinor: number}[];
+    currency?: string;
     taxRatePct?: string;
     dueDate?: string;
     notes?: string;

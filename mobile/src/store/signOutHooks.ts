@@ -15,7 +15,7 @@ export function onSignOut(hook: SignOutHook): () => void {
 }
 
 export async function countUnsent(userId: string): Promise<number> {
-  const counts = await Promise.all([...hooks].map(hook => hook.unsentCount?.(userId) ?? 0));
+  const counts = await Promise.all([...hooks].map(async hook => hook.unsentCount?.(userId) ?? 0));
   return counts.reduce((sum, count) => sum + count, 0);
 }
 
