@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {instantSchema} from './common';
+import {idSchema, instantSchema} from './common';
 
 export const approvalProblems = {
   pin_not_set: 409,
@@ -13,6 +13,7 @@ export const approvalProblems = {
   wrong_recovery_code: 403,
   frozen_by_operator: 403,
   hold_not_cancellable: 409,
+  first_pin_hold: 403,
   older_device_protected: 403,
 } as const;
 
@@ -77,6 +78,8 @@ export const securityNoticeSchema = z.object({
   createdAt: instantSchema,
 });
 export type SecurityNotice = z.infer<typeof securityNoticeSchema>;
+
+export const noticesSeenSchema = z.object({ids: z.array(idSchema).min(1).max(100)});
 
 export interface ApprovalEvents {
   'security:notice': SecurityNotice;

@@ -64,6 +64,7 @@ export const settings = {
     cancellable:
       'A newer device set the first PIN on your wallet. If that was not you, remove the PIN before {{until}}.',
     cancel: 'That was not me',
+    remove: 'Remove PIN',
     confirmTitle: 'Remove that PIN?',
     confirm: 'The PIN is removed, and every device that signed in after this one is signed out.',
     cancelled: 'PIN removed. Set your own now.',
@@ -130,6 +131,7 @@ export const settings = {
     wrong_recovery_code: 'That is not your recovery code. Check each character and try again.',
     frozen_by_operator: 'Amps support froze this wallet. Contact them to unfreeze it.',
     hold_not_cancellable: 'This hold has ended, or cannot be cancelled from this device.',
+    first_pin_hold: 'Your PIN is new. You can do this when its 24-hour hold has ended.',
     older_device_protected:
       'This would shut out a device that was here before you. Set a PIN, and try again once its 24-hour hold has ended. If that device was stolen, contact Amps support.',
     passkey_limit: 'You have as many passkeys as an account can hold. Remove one first.',

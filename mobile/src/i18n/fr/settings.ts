@@ -67,6 +67,7 @@ export const settings: typeof english = {
     cancellable:
       'Un appareil plus récent a créé le premier code PIN de votre portefeuille. Si ce n’était pas vous, supprimez ce code avant le {{until}}.',
     cancel: 'Ce n’était pas moi',
+    remove: 'Supprimer le code PIN',
     confirmTitle: 'Supprimer ce code PIN ?',
     confirm:
       'Le code PIN est supprimé, et tous les appareils connectés après celui-ci sont déconnectés.',
@@ -139,6 +140,8 @@ export const settings: typeof english = {
       'Ce n’est pas votre code de récupération. Vérifiez chaque caractère et réessayez.',
     frozen_by_operator: 'L’assistance Amps a gelé ce portefeuille. Contactez-la pour le dégeler.',
     hold_not_cancellable: 'Ce délai est terminé, ou ne peut pas être annulé depuis cet appareil.',
+    first_pin_hold:
+      'Votre code PIN est récent. Vous pourrez le faire après son délai de 24 heures.',
     older_device_protected:
       'Cela exclurait un appareil connecté avant celui-ci. Créez un code PIN, puis réessayez après son délai de 24 heures. Si cet appareil a été volé, contactez l’assistance Amps.',
     passkey_limit: 'Vous avez atteint le nombre maximal de clés d’accès. Supprimez-en une d’abord.',

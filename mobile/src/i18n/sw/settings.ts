@@ -66,6 +66,7 @@ export const settings: typeof english = {
     cancellable:
       'Kifaa kipya kimeweka PIN ya kwanza kwenye pochi yako. Ikiwa si wewe, ondoa PIN hiyo kabla ya {{until}}.',
     cancel: 'Haikuwa mimi',
+    remove: 'Ondoa PIN',
     confirmTitle: 'Uondoe PIN hiyo?',
     confirm: 'PIN itaondolewa, pamoja na kila kifaa kilichoingia baada ya hiki.',
     cancelled: 'PIN imeondolewa. Weka yako sasa.',
@@ -136,6 +137,7 @@ export const settings: typeof english = {
     frozen_by_operator:
       'Huduma kwa wateja ya Amps imezuia pochi hii. Wasiliana nao ili kuondoa zuio.',
     hold_not_cancellable: 'Muda huu umeisha, au hauwezi kughairiwa kwenye kifaa hiki.',
+    first_pin_hold: 'PIN yako ni mpya. Utaweza kufanya hivi baada ya saa 24 za usalama.',
     older_device_protected:
       'Hii ingeondoa kifaa kilichokuwepo kabla ya hiki. Weka PIN, kisha ujaribu tena baada ya saa 24 za usalama. Kifaa hicho kikiwa kimeibwa, wasiliana na huduma kwa wateja ya Amps.',
     passkey_limit: 'Umefikia kikomo cha funguo za siri. Ondoa mmoja kwanza.',
