@@ -24,7 +24,7 @@ export function PeopleResults({text, onPick}: PeopleResultsProps): ReactElement 
   const q = useDebounced(text.trim(), TYPING_PAUSE_MS);
   const search = useQuery({
     queryKey: ['people', 'search', q],
-    queryFn: ({signal}) => api.get<Page<Person>>('/people', {q}, {signal}),
+    queryFn: ({signal}) => api.get<Page<Person>>('/users/search', {q}, {signal}),
     enabled: q !== '',
     staleTime: 30_000,
   });

@@ -1,9 +1,9 @@
 import {Avatar, confirm, IconButton, QueryView, Screen, toast, useMoneyText} from '@components/ui';
-import {PaymentSheet, type PaymentOrder} from '@features/payments';
+import {ReturnSheet} from '@features/payments';
 import {useAppNavigation, type ScreenProps} from '@navigation/routes';
 import {useOnline} from '@services/connectivity';
 import Banknote from 'lucide-react-native/icons/banknote';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useEffect, useState, type ComponentProps, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Chat} from '../../data/cache';
 import {useChat} from '../../data/chats';
@@ -17,7 +17,7 @@ import {MessageList} from '../components/MessageList';
 import {MessageOptions} from '../components/MessageOptions';
 import type {PaymentActions} from '../components/PaymentCardView';
 import {useReading} from '../hooks/useReading';
-import {detailOf, nameOf} from '../previews';
+import {nameOf} from '../previews';
 
 function HeaderActions({conversation}: Pick<Chat, 'conversation'>): ReactElement | null {
   const {t} = useTranslation('chat');
@@ -47,10 +47,9 @@ function HeaderActions({conversation}: Pick<Chat, 'conversation'>): ReactElement
 
 function OpenConversation({chat}: {chat: Chat}): ReactElement {
   const {t} = useTranslation('chat');
-  const navigation = useAppNavigation();
   const moneyText = useMoneyText();
   const [options, setOptions] = useState<{entry: Entry; visible: boolean}>();
-  const [order, setOrder] = useState<PaymentOrder | null>(null);
+  const [returning, setReturning] = useState<ComponentProps<typeof ReturnSheet>['payment']>(null);
   const {conversation} = chat;
   const {id, peer} = conversation;
   const name = nameOf(peer);
@@ -70,10 +69,8 @@ function OpenConversation({chat}: {chat: Chat}): ReactElement {
     );
   };
 
-  const giveBack: PaymentActions['giveBack'] = (target, {amountMinor, currency}) => {
-    const path = `/transactions/${target}/return`;
-    setOrder({action: 'return', target, amountMinor, currency, path, body: {}, partyName: name});
-  };
+  const giveBack: PaymentActions['giveBack'] = (transactionId, {amountMinor, currency}) =>
+    setReturning({id: transactionId, amountMinor, currency, senderName: name});
 
   return (
     <Screen
@@ -95,15 +92,7 @@ function OpenConversation({chat}: {chat: Chat}): ReactElement {
       {options && (
         <MessageOptions {...options} onClose={() => setOptions({...options, visible: false})} />
       )}
-      <PaymentSheet
-        order={order}
-        party={{name, detail: detailOf(peer), photoUrl: peer.photoUrl}}
-        onClose={() => setOrder(null)}
-        onPaid={transaction => {
-          setOrder(null);
-          navigation.navigate('Receipt', {transactionId: transaction.id});
-        }}
-      />
+      <ReturnSheet payment={returning} onClose={() => setReturning(null)} />
     </Screen>
   );
 }
