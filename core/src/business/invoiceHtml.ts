@@ -36,7 +36,7 @@ body,main{max-width:none;background:#fff;color:#0F172A;font-size:13px;text-align
 .sheet h1,.sheet h2,.sheet p{margin:0 0 4px;text-align:inherit;overflow-wrap:anywhere}
 .pair{display:flex;justify-content:space-between;gap:32px;margin-bottom:24px}
 .pair>*{flex:1;min-width:0}.right{text-align:right}.sheet dl{margin:0}
-.logo{max-width:120px;max-height:72px;margin-bottom:8px}
+.sheet .muted{font-size:12px}.logo{max-width:120px;max-height:72px;margin-bottom:8px}
 .pay{display:flex;gap:16px;align-items:center;margin-top:24px;break-inside:avoid}
 .pay svg{flex:none;width:110px;height:110px}`;
 

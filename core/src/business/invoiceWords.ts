@@ -35,7 +35,7 @@ export const INVOICE_WORDS: Record<Language, typeof en> = {
     tax: 'Taxe',
     total: 'Total',
     howToPay: 'Pour payer par mobile money, scannez ce code ou ouvrez le lien.',
-    sandbox: 'Bac à sable : cet argent est fictif.',
+    sandbox: 'Mode test : cet argent est fictif.',
     status: {
       draft: 'Brouillon',
       sent: 'À payer',

@@ -4,6 +4,7 @@ import {BusinessProfileScreen} from './presentation/screens/BusinessProfileScree
 import {CreateBusinessScreen} from './presentation/screens/CreateBusinessScreen';
 import {CustomerEditorScreen} from './presentation/screens/CustomerEditorScreen';
 import {CustomersScreen} from './presentation/screens/CustomersScreen';
+import {PayoutScreen} from './presentation/screens/PayoutScreen';
 
 export {BUSINESS_KEY, useBusiness} from './data/business';
 export {useCustomers} from './data/customers';
@@ -25,6 +26,7 @@ export const businessFeature: AppFeature = {
   screens: {
     CreateBusiness: CreateBusinessScreen,
     BusinessProfile: BusinessProfileScreen,
+    Payout: PayoutScreen,
     Customers: CustomersScreen,
     CustomerEditor: CustomerEditorScreen,
   },

@@ -27,6 +27,8 @@ export interface InvoiceDraft extends Pick<Invoice, 'items' | 'taxRatePct' | 'du
   customerId: string;
 }
 
+export type InvoiceStart = Partial<InvoiceDraft & Pick<Invoice, 'currency'>>;
+
 export interface TypedItem {
   description: string;
   quantity: string;
@@ -61,7 +63,7 @@ const rateSchema = figureSchema((text, locale) => rateFromText(text.trim() || '0
 const priceSchema = (currency: string): z.ZodType<number, string> =>
   amountTextSchema(currency, {allowZero: true});
 
-export function useInvoiceForm(currency: string, start: Partial<InvoiceDraft>): InvoiceForm {
+export function useInvoiceForm(currency: string, start: InvoiceStart): InvoiceForm {
   const locale = currentLocale();
   const schema = z.object({
     customerName: lineSchema(80).min(1),
@@ -80,7 +82,9 @@ export function useInvoiceForm(currency: string, start: Partial<InvoiceDraft>): 
   const items = start.items?.map(({description, quantity, unitPriceMinor}) => ({
     description,
     quantity: figureToText(quantity, locale),
-    unitPriceMinor: amountToInput(unitPriceMinor, currency),
+    // Prices that were meant in another currency must be typed again.
+    unitPriceMinor:
+      (start.currency ?? currency) === currency ? amountToInput(unitPriceMinor, currency) : '',
   }));
   return useZodForm<TypedInvoice, InvoiceDraft>(schema, {
     customerName: start.customerName ?? '',

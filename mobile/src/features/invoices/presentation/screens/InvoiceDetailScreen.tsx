@@ -62,10 +62,10 @@ function Detail({shown, business}: {shown: ShownInvoice; business: Business}): R
       {unsent && <UnsentNotice shown={shown} unsent={unsent} />}
       {open && invoice.paymentPending && <Notice tone="warning" message={t('beingPaid')} />}
       {invoice.paidVia && <Notice tone="success" message={t(`paidVia.${invoice.paidVia}`)} />}
-      <InvoiceLines invoice={invoice} />
-      {open && invoice.paymentLinkUrl && (
+      {open && sendable && invoice.paymentLinkUrl && (
         <PaymentLink invoice={shown.stored ?? invoice} url={invoice.paymentLinkUrl} />
       )}
+      <InvoiceLines invoice={invoice} />
       <InvoiceActions business={business} shown={shown} />
     </Screen>
   );

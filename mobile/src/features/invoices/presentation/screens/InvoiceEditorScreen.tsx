@@ -14,7 +14,7 @@ import {CustomerField, namesakesOf} from '../components/CustomerField';
 import {ItemFields} from '../components/ItemFields';
 import {LiveTotals} from '../components/LiveTotals';
 import {WithInvoice} from '../components/WithInvoice';
-import {useInvoiceForm, type InvoiceDraft} from '../useInvoiceForm';
+import {useInvoiceForm, type InvoiceDraft, type InvoiceStart} from '../useInvoiceForm';
 
 export function InvoiceEditorScreen({route}: ScreenProps<'InvoiceEditor'>): ReactElement {
   const {t} = useTranslation('invoices');
@@ -41,7 +41,7 @@ export function InvoiceEditorScreen({route}: ScreenProps<'InvoiceEditor'>): Reac
 
 interface EditorProps {
   business: Business;
-  start: Partial<InvoiceDraft>;
+  start: InvoiceStart;
   shown?: ShownInvoice;
 }
 

@@ -1,6 +1,6 @@
 import type {Business, InvoiceQuery} from '@amps/core';
 import {Chips} from '@components/filters';
-import {Button, EmptyState, ListRow, Money, QueryList, Screen} from '@components/ui';
+import {Button, EmptyState, ListRow, Money, QueryList, Screen, Text} from '@components/ui';
 import {WithBusiness} from '@features/business';
 import {useAppNavigation, type ScreenProps} from '@navigation/routes';
 import {formatDate} from '@utils/dates';
@@ -72,7 +72,11 @@ function Row({shown}: {shown: ShownInvoice}): ReactElement {
     <ListRow
       testID="invoice-row"
       title={customer.name}
-      subtitle={number ? `${number}\n${when}` : when}
+      subtitle={
+        <Text variant="label" weight="regular" tone="muted">
+          {number ? `${number}\n${when}` : when}
+        </Text>
+      }
       trailing={
         <>
           <Money minor={totalMinor} currency={currency} />
