@@ -22,7 +22,7 @@ export const auth = {
   },
   profile: {
     title: 'Set up your profile',
-    purpose: 'People see this when they chat with you or send you money.',
+    purpose: 'This is how others will see you.',
     name: 'Your name',
     handle: 'Handle',
     handleHint: 'People can find you by this.',

@@ -24,7 +24,7 @@ export const auth: typeof english = {
   },
   profile: {
     title: 'Créez votre profil',
-    purpose: 'Les personnes qui vous écrivent ou vous envoient de l’argent le verront.',
+    purpose: 'Les autres vous verront ainsi.',
     name: 'Votre nom',
     handle: 'Pseudo',
     handleHint: 'Il permet de vous trouver.',

@@ -24,7 +24,7 @@ export const auth: typeof english = {
   },
   profile: {
     title: 'Weka wasifu wako',
-    purpose: 'Watu huuona wanapozungumza nawe au kukutumia pesa.',
+    purpose: 'Hivi ndivyo wengine watakuona.',
     name: 'Jina lako',
     handle: 'Jina la mtumiaji',
     handleHint: 'Watu wanaweza kukupata kwa jina hili.',

@@ -1,4 +1,4 @@
-import {Button, Screen, Text} from '@components/ui';
+import {Button, Screen} from '@components/ui';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {signOut} from '../../data/signOut';
@@ -8,8 +8,7 @@ export function ProfileSetupScreen(): ReactElement {
   const {t} = useTranslation('auth');
   const {t: common} = useTranslation();
   return (
-    <Screen title={t('profile.title')}>
-      <Text tone="muted">{t('profile.purpose')}</Text>
+    <Screen title={t('profile.title')} subtitle={t('profile.purpose')}>
       <ProfileForm submitLabel={common('save')} />
       <Button label={t('profile.otherAccount')} variant="ghost" onPress={signOut} />
     </Screen>
