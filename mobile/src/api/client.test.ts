@@ -1,27 +1,32 @@
 import type {User} from '@amps/core';
+import {watchConnectivity} from '@services/connectivity';
 import {endSession, restoreSession, setTokens, startSession, useSession} from '@store/session';
 import {onSignOut} from '@store/signOutHooks';
 import {waitFor} from '@testing-library/react-native';
-import {Axios} from 'axios';
 import {api, ApiError, keepSocketConnected, socket} from '.';
 import {phone} from '../../test/phone';
 import {startSandbox, type Account, type Sandbox} from '../../test/sandbox';
+import * as transport from './transport';
 
 let sandbox: Sandbox;
 let ama: Account;
+let stopWatching: () => void;
 let people = 0;
-const requests = jest.spyOn(Axios.prototype, 'request');
+const requests = jest.spyOn(transport, 'transmit');
 
 const refreshes = () =>
-  requests.mock.calls.filter(([request]) => (request as {url?: string}).url === '/auth/refresh')
-    .length;
+  requests.mock.calls.filter(([request]) => request.url === '/auth/refresh').length;
 const expireAccess = () => setTokens({accessToken: 'expired', refreshToken: ama.refreshToken});
 const fiveReads = () => Promise.allSettled(Array.from({length: 5}, () => api.get<User>('/me')));
 
 beforeAll(async () => {
   sandbox = await startSandbox();
+  stopWatching = watchConnectivity();
 });
-afterAll(() => sandbox.stop());
+afterAll(() => {
+  stopWatching();
+  return sandbox.stop();
+});
 
 beforeEach(async () => {
   ama = await sandbox.signUp(`ama${++people}`);
