@@ -14,7 +14,7 @@ beforeEach(() => phone.reset());
 describe('secure storage', () => {
   function afterLaunch(): typeof import('./secureStorage').secureStorage {
     let launched;
-    jest.isolateModules(() => (launched = require('./secureStorage').secureStorage));
+    jest.isolateModules(() => (launched = jest.requireActual('./secureStorage').secureStorage));
     return launched!;
   }
 

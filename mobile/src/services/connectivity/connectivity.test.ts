@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import {netInfoModule} from '../../../test/fakes/network';
 import {phone} from '../../../test/phone';
 import {connectivityStore, recheckConnectivity, watchConnectivity} from '.';
 
@@ -8,6 +9,14 @@ const becomes = (online: boolean) =>
   new Promise<void>(resolve => {
     connectivityStore.subscribe(state => state.online === online && resolve());
   });
+
+it('does not start NetInfo before it has our address', () => {
+  const readState = jest.spyOn(netInfoModule, 'getCurrentState');
+  readState.mockReturnValue(new Promise(() => {}));
+  recheckConnectivity();
+  expect(readState).not.toHaveBeenCalled();
+  readState.mockRestore();
+});
 
 it('is online only while our own server answers', async () => {
   const asked: string[] = [];

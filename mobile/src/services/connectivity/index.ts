@@ -10,14 +10,17 @@ export function useOnline(): boolean {
   return connectivityStore(state => state.online);
 }
 
+let watching = false;
+
 /** Probes the server now, for a Retry button or a dropped socket. */
 export function recheckConnectivity(): void {
-  void NetInfo.refresh();
+  // Until it is configured, NetInfo would probe its own default, a third party's address.
+  if (watching) void NetInfo.refresh();
 }
 
 /** Keeps the store current until the returned function is called. */
 export function watchConnectivity(): () => void {
-  let watching = true;
+  watching = true;
   NetInfo.configure({
     reachabilityUrl: `${env.serverUrl}/health`,
     reachabilityMethod: 'GET',
@@ -39,6 +42,6 @@ export function watchConnectivity(): () => void {
     stopListening();
     stopWaking();
     // NetInfo drops its probe timer only when it next reads the state.
-    recheckConnectivity();
+    void NetInfo.refresh();
   };
 }
