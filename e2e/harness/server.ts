@@ -41,7 +41,7 @@ export async function startServer(name: string, env: Record<string, string>): Pr
     ];
     child = spawn(process.execPath, ['--import', 'tsx', ...command], {
       cwd: ROOT,
-      env: {...process.env, DATABASE_URL: undefined, ...env},
+      env: {...process.env, DATABASE_URL: undefined, AMPS_LOG_LEVEL: 'debug', ...env},
     });
     return new Promise((resolve, reject) => {
       function read(chunk: Buffer): void {

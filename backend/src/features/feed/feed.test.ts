@@ -225,7 +225,7 @@ it("removes a deleted account's posts, images, likes and follows, and its busine
   for (const id of [leaver.id, shop.id]) await friend.ok('PUT', `/follows/${id}`);
   expect(await feedOf(friend)).toHaveLength(3);
 
-  await leaver.ok('DELETE', '/me', {});
+  await leaver.ok('POST', '/me/delete', {});
 
   expect(await feedOf(friend)).toMatchObject([{text: 'stays', likeCount: 0}]);
   expect((await friend.get(image.url)).status).toBe(404);
