@@ -26,12 +26,6 @@ export type ProfilePhoto = z.infer<typeof profilePhotoSchema>;
 
 export const IMAGE_LIMITS = {bytes: 10 * 1024 * 1024, longSide: 1600} as const;
 
-const MEDIA_PATH = '/media/';
-
 export function mediaUrlOf(id: string): string {
-  return MEDIA_PATH + id;
-}
-
-export function mediaIdOf(url: string): string {
-  return url.slice(MEDIA_PATH.length);
+  return `/media/${id}`;
 }

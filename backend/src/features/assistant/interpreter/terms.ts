@@ -60,6 +60,7 @@ const dueMarker = new RegExp(
 // These also stand before names and things, so they mark a date only at the end, after the prices.
 const weakDueMarker =
   /(?<=\d.*)(?:[,;] |\b(?:by|before|for|on|pour|avant|d'ici|kabla ya) | (?=(?:in|within|dans|sous|ndani ya) ))/g;
+const MAX_DATE_TRIES = 8;
 const duration = /^(?:\d+|a) (?:day|week|month|year)s?\W*$/;
 const beforeDate =
   /^(?:[ :]|(?:is|on|by|before|for|of|pour|avant|au|le|a|d'ici|ni|kabla ya|ifikapo|siku ya)\b)+/;
@@ -86,7 +87,9 @@ function takeTax(text: string, {locale}: Setting): {terms: Terms; rest: string} 
 function takeDueDate(text: string, today: string): {terms: Terms; rest: string} {
   const folded = foldInPlace(text);
   const marker = dueMarker.exec(folded);
-  for (const match of marker ? [marker] : folded.matchAll(weakDueMarker)) {
+  for (const match of marker
+    ? [marker]
+    : [...folded.matchAll(weakDueMarker)].slice(-MAX_DATE_TRIES)) {
     const start = match.index + match[0].length;
     const clause = /^(?:[^,;]|, (?=20\d\d ?(?:[,;.]|$)))*/.exec(folded.slice(start))?.[0] ?? '';
     const end = start + clause.length;

@@ -1,6 +1,7 @@
 import {amountToText} from '@amps/core';
 import {createInstance} from 'i18next';
 import type {Period, Setting} from '../intent';
+import {dateOf, dayFrom} from '../interpreter/dateWords';
 import {en} from './en';
 import {fr} from './fr';
 import {sw} from './sw';
@@ -49,7 +50,12 @@ export function voiceFor({language, locale, currency}: Setting): Voice {
     period: period => {
       if (!period) return say('period.all');
       const {from, to} = period;
-      return from === to ? date(from) : say('period.range', {from: date(from), to: date(to)});
+      if (from === to) return date(from);
+      const isMonth = from.endsWith('-01') && to === dateOf(dayFrom(from).endOf('month'));
+      if (!isMonth) return say('period.range', {from: date(from), to: date(to)});
+      return format(from, {month: 'long', year: 'numeric'}).replace(/^./, first =>
+        first.toUpperCase(),
+      );
     },
     category: name =>
       Object.hasOwn(en.categories, name)
