@@ -97,3 +97,21 @@ test('a start shows the cached screens before any reply', async ({newUser}) => {
   await expectBalance(page);
   await expect(page.getByText('Sandbox: play money only')).toBeVisible();
 });
+
+test('signing out ends the sign-in on the server too, even with an expired token', async ({
+  newUser,
+}) => {
+  const {page, api} = await newUser();
+  await page.route(
+    '**/auth/sign-out',
+    route =>
+      route.continue({headers: {...route.request().headers(), authorization: 'Bearer expired'}}),
+    {times: 1},
+  );
+  await page.getByRole('button', {name: 'Settings'}).click();
+  await page.getByRole('button', {name: 'Sign out'}).click();
+  await page.getByRole('dialog').getByRole('button', {name: 'Sign out'}).click();
+  await expect(page.getByRole('button', {name: 'Continue'})).toBeVisible();
+  await expect(page.getByText('You were signed out.')).toBeHidden();
+  await expect(api.get('/me')).rejects.toThrow('401');
+});

@@ -58,7 +58,7 @@ test('a business posts photos once though the reply is lost, then deletes the po
   await page.getByRole('textbox', {name: 'What is happening?'}).fill('New wax prints are in.');
   await page.getByRole('button', {name: /Add photos/}).click();
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', {name: /library|gallery|Choose/i}).click();
+  await page.getByRole('button', {name: 'Choose from gallery'}).click();
   await (await chooser).setFiles(await Promise.all(['teal', 'orange', 'indigo'].map(picture)));
   await expect(page.getByRole('button', {name: 'Add photos (3 of 4)'})).toBeVisible();
   await checkScreen(page, 'feed-compose', everyWay);

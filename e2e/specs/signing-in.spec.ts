@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import {
   checkScreen,
   chooseCountry,
@@ -101,4 +102,22 @@ test("the phone's language and time zone set the defaults, and a choice is remem
   await page.getByRole('radio', {name: 'Kiswahili'}).click();
   await page.reload();
   await expect(page.getByRole('button', {name: 'Endelea'})).toBeVisible();
+});
+
+test('a photo chosen in Profile setup is saved with the profile', async ({newPage}) => {
+  const page = await newPage();
+  await signIn(page, newPhone());
+  await page.getByRole('textbox', {name: 'Your name'}).fill('Ama');
+  await page.getByRole('textbox', {name: 'Handle'}).fill('ama_pictured');
+  await page.getByRole('button', {name: 'Add photo'}).click();
+  const buffer = await sharp({create: {width: 300, height: 300, channels: 3, background: 'teal'}})
+    .png()
+    .toBuffer();
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', {name: 'Choose from gallery'}).click();
+  await (await chooser).setFiles({name: 'me.png', mimeType: 'image/png', buffer});
+  await expect(page.getByRole('button', {name: 'Change photo'})).toBeVisible();
+  await page.getByRole('button', {name: 'Save'}).click();
+  await page.getByRole('button', {name: 'Settings'}).click();
+  await expect(page.locator('img[src^="data:image/jpeg"]')).toHaveCount(1);
 });

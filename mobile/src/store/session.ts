@@ -64,13 +64,14 @@ export function setUser(user: User): void {
   if (useSession.getState().tokens) void update({user});
 }
 
-/** Forgets the sign-in on this phone. It does not tell the server. */
-export function endSession(reason: SignOutReason): Promise<void> {
-  ending ??= forget(reason).finally(() => (ending = null));
+/** Forgets the sign-in on this phone, once `after` is done. The first reason given stands. */
+export function endSession(reason: SignOutReason, after?: Promise<unknown>): Promise<void> {
+  ending ??= forget(reason, after).finally(() => (ending = null));
   return ending;
 }
 
-async function forget(reason: SignOutReason): Promise<void> {
+async function forget(reason: SignOutReason, after?: Promise<unknown>): Promise<void> {
+  await after;
   const {tokens, user, generation} = useSession.getState();
   if (!tokens) return;
   if (user) await runSignOutHooks(user.id, reason);

@@ -41,7 +41,14 @@ export function ConfirmHost(): ReactElement | null {
       onRequestClose={() => answer(false)}
       headerStyle={{margin: 0}}
       blurStyle={{backgroundColor: colors.card}}
-      contentStyle={{backgroundColor: colors.card, borderRadius: 24, padding: 20, width: 320}}>
+      contentStyle={{
+        backgroundColor: colors.card,
+        borderColor: colors.line,
+        borderWidth: 1,
+        borderRadius: 24,
+        padding: 20,
+        width: 320,
+      }}>
       <View className="gap-2">
         <Text variant="heading">{question.title}</Text>
         {question.message ? <Text tone="muted">{question.message}</Text> : null}

@@ -1,11 +1,19 @@
 import {api} from '@api';
 import {endSession} from '@store/session';
 
-const PATIENCE_MS = 4_000;
+const PATIENCE_MS = 3_000;
+
+/** Gives up in time even if the token must first be renewed over a dead link. */
+function tellServer(): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, PATIENCE_MS);
+    const done = (): void => resolve(clearTimeout(timer));
+    api.post('/auth/sign-out').then(done, done);
+  });
+}
 
 /** Works offline too: the phone forgets the sign-in whether or not the server hears of it. */
-export async function signOut(): Promise<void> {
-  // The server closes this sign-in's socket, so ours ends first, or it would read as a forced one.
-  const told = api.post('/auth/sign-out', {}, {timeout: PATIENCE_MS}).catch(() => undefined);
-  await Promise.all([endSession('chosen'), told]);
+export function signOut(): Promise<void> {
+  // Begun at once, since the server then drops the socket, which would read as a forced sign-out.
+  return endSession('chosen', tellServer());
 }
