@@ -1,6 +1,7 @@
 import type {Invoice} from '@amps/core';
 import {randomUUID} from 'node:crypto';
-import {PIN, type TestServer, type TestUser} from '.';
+import {PIN, type TestUser} from './client';
+import type {TestServer} from './server';
 
 export const BAGS = [{description: 'Bag of rice', quantity: '2', unitPriceMinor: 1500}];
 

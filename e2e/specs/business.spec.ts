@@ -47,6 +47,7 @@ test('payout details are saved with the PIN and offered in Withdraw', async ({ne
   await page.goto('/app/');
   await openTab(page, 'Wallet');
   await button(page, 'Withdraw').click();
+  await button(page, /Withdraw to/).click();
   await expect(page.getByText(/765 4321/)).toBeVisible();
 });
 

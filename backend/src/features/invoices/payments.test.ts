@@ -323,7 +323,7 @@ test('deleting the account voids open invoices, and their links say so', async (
   const paid = await owner.ok('POST', `/invoices/${(await sent()).id}/mark-paid`);
   await draft();
   const {submit} = await openPaymentPage(open);
-  await owner.ok('DELETE', '/me', {pin: PIN});
+  await owner.ok('POST', '/me/delete', {pin: PIN});
 
   for (const invoice of [open, overdue])
     expect((await openPaymentPage(invoice)).page).toContain(
