@@ -1,11 +1,12 @@
 import {errorText} from '@api';
-import {confirm, IconDisc, ListRow, Notice, toast} from '@components/ui';
+import {Card, confirm, Notice, toast} from '@components/ui';
 import {useSecurityStatus} from '@features/payments';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {changeSecurity} from '../../data/security';
 import {usePinAction} from '../hooks/usePinAction';
+import {SettingRow} from './SettingRow';
 
 /** Offered before the status has loaded too: someone who needs it cannot wait. */
 export function FreezeControl(): ReactElement {
@@ -45,13 +46,14 @@ export function FreezeControl(): ReactElement {
           }
         />
       ) : (
-        <ListRow
-          chevron
-          title={t('freeze.label')}
-          subtitle={t('freeze.hint')}
-          leading={<IconDisc icon={Snowflake} />}
-          onPress={freeze}
-        />
+        <Card className="py-1">
+          <SettingRow
+            icon={Snowflake}
+            title={t('freeze.label')}
+            hint={t('freeze.hint')}
+            onPress={freeze}
+          />
+        </Card>
       )}
       {prompt}
     </>

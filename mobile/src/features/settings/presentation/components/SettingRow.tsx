@@ -1,4 +1,4 @@
-import {IconDisc, ListRow, type IconType} from '@components/ui';
+import {IconDisc, ListRow, Text, type IconType} from '@components/ui';
 import type {ReactElement} from 'react';
 
 interface SettingRowProps {
@@ -9,13 +9,20 @@ interface SettingRowProps {
   onPress: () => unknown;
 }
 
+/** Its hint is never cut short, since some are warnings. */
 export function SettingRow({icon, title, hint, tone, onPress}: SettingRowProps): ReactElement {
   return (
     <ListRow
       plain
       chevron
       title={title}
-      subtitle={hint}
+      subtitle={
+        hint ? (
+          <Text variant="label" weight="regular" tone="muted">
+            {hint}
+          </Text>
+        ) : null
+      }
       leading={<IconDisc icon={icon} tone={tone} size={40} />}
       onPress={onPress}
     />

@@ -4,7 +4,7 @@ import {Avatar, Card, ListRow, QueryView, Screen, Section} from '@components/ui'
 import {useSignOut} from '@features/auth';
 import {NotificationSettings} from '@features/notifications';
 import {useSecurityStatus} from '@features/payments';
-import {LANGUAGE_NAMES, setLanguage, useLanguage} from '@i18n';
+import {LANGUAGE_NAMES, useLanguage} from '@i18n';
 import type {ScreenProps} from '@navigation/routes';
 import {useUser} from '@store/session';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -13,6 +13,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {chooseLanguage} from '../../data/language';
 import {ApprovalSettings} from '../components/ApprovalSettings';
 import {FreezeControl} from '../components/FreezeControl';
 import {SecurityAlerts} from '../components/SecurityAlerts';
@@ -66,7 +67,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
           label={t('sections.language')}
           options={LANGUAGE_OPTIONS}
           value={language}
-          onChange={setLanguage}
+          onChange={chooseLanguage}
         />
       </Section>
       <Section title={t('sections.account')}>
