@@ -1,0 +1,114 @@
+import {
+  idParamsSchema,
+  IMAGE_LIMITS,
+  imageSizeSchema,
+  mediaSchema,
+  profilePhotoRequestSchema,
+  profilePhotoSchema,
+  type ProfilePhoto,
+} from '@amps/core';
+import multipart from '@fastify/multipart';
+import type {FastifyRequest} from 'fastify';
+import {z} from 'zod';
+import type {Context} from '../../platform/context';
+import {inTransaction} from '../../platform/database';
+import type {Api} from '../../platform/http';
+import {invalidFields, notFound, Problem} from '../../platform/problem';
+import {maySee, setAttachments} from './attachments';
+import {readImageFile} from './files';
+import {upload} from './uploads';
+
+const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
+// An image never changes, and data is dear.
+const CACHE_FOR_A_WEEK = 'private, max-age=604800, immutable';
+
+const uploadQuerySchema = z.object({clientId: z.string().regex(/^[\w.-]{1,64}$/)});
+const imageQuerySchema = z.object({size: imageSizeSchema.default('full')});
+
+export async function mediaRoutes(api: Api, ctx: Context): Promise<void> {
+  await api.register(multipart, {
+    limits: {fileSize: IMAGE_LIMITS.bytes, files: 1, fields: 4, fieldSize: 1024},
+  });
+
+  api.post(
+    '/media',
+    {
+      schema: {
+        summary: 'Upload an image, as the multipart field "file"',
+        querystring: uploadQuerySchema,
+        response: {200: mediaSchema},
+      },
+    },
+    request =>
+      upload(ctx, {ownerId: request.caller.userId, clientId: request.query.clientId}, () =>
+        receiveFile(request),
+      ),
+  );
+
+  api.get(
+    '/media/:id',
+    {schema: {summary: 'An image, as JPEG', params: idParamsSchema, querystring: imageQuerySchema}},
+    async ({caller, params, query}, reply) => {
+      const allowed = await maySee(ctx.db, caller.userId, params.id);
+      const image = allowed && (await readImageFile(ctx.config.dataDir, params.id, query.size));
+      if (!image) throw notFound();
+      return reply.header('cache-control', CACHE_FOR_A_WEEK).type('image/jpeg').send(image);
+    },
+  );
+
+  api.put(
+    '/me/photo',
+    {
+      schema: {
+        summary: 'Set your profile photo',
+        body: profilePhotoRequestSchema,
+        response: {200: profilePhotoSchema},
+      },
+    },
+    ({caller, body}) => setProfilePhoto(ctx, caller.userId, [body.mediaId]),
+  );
+
+  api.delete(
+    '/me/photo',
+    {schema: {summary: 'Remove your profile photo', response: {200: profilePhotoSchema}}},
+    ({caller}) => setProfilePhoto(ctx, caller.userId, []),
+  );
+}
+
+async function receiveFile(request: FastifyRequest): Promise<Buffer> {
+  if (Number(request.headers['content-length']) > IMAGE_LIMITS.bytes + MULTIPART_OVERHEAD_BYTES) {
+    throw new Problem('image_too_large');
+  }
+  const file = await request.file().catch(() => undefined);
+  const bytes = await file?.toBuffer().catch(() => undefined);
+  // `toBuffer` does not always reject a file that was cut short at the limit.
+  if (file?.file.truncated) throw new Problem('image_too_large');
+  if (!bytes) {
+    throw invalidFields([
+      {field: 'file', message: 'must be one whole file, sent as multipart/form-data'},
+    ]);
+  }
+  return bytes;
+}
+
+function setProfilePhoto(ctx: Context, userId: string, mediaIds: string[]): Promise<ProfilePhoto> {
+  return inTransaction(ctx.db, async tx => {
+    await tx
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', userId)
+      .where('deletedAt', 'is', null)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(notFound);
+    const [photo] = await setAttachments(tx, {
+      ownerId: userId,
+      subject: `profile:${userId}`,
+      mediaIds,
+      audience: 'everyone',
+      now: ctx.clock.now(),
+    });
+    const photoUrl = photo?.url ?? null;
+    await tx.updateTable('users').set({photoUrl}).where('id', '=', userId).execute();
+    return {photoUrl};
+  });
+}
