@@ -22,7 +22,8 @@ const RETRIES = 2;
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
-      gcTime: 24 * 60 * 60 * 1000,
+      // A query dropped from memory would leave the disk too, and be missing offline.
+      gcTime: Infinity,
       retry: (failures, error) => failures < RETRIES && !isRefusal(error),
     },
     // By default a mutation made offline fires by itself on reconnect, which must never move money.

@@ -2,7 +2,7 @@ import type {ServerEventName, ServerEvents} from '@amps/core';
 import {env} from '@config/env';
 import {connectivityStore, recheckConnectivity} from '@services/connectivity';
 import {useSession} from '@store/session';
-import {useEffect, useEffectEvent, useSyncExternalStore} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {io} from 'socket.io-client';
 import {renewAccess} from './refresh';
 
@@ -93,13 +93,4 @@ export function useSocketConnect(handler: () => unknown): void {
     if (socket.connected) listener();
     return () => void socket.off('connect', listener);
   }, []);
-}
-
-function watchConnection(onChange: () => void): () => void {
-  socket.on('connect', onChange).on('disconnect', onChange);
-  return () => void socket.off('connect', onChange).off('disconnect', onChange);
-}
-
-export function useSocketConnected(): boolean {
-  return useSyncExternalStore(watchConnection, () => socket.connected);
 }

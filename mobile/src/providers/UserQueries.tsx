@@ -22,7 +22,6 @@ export function UserQueries({userId, children}: {userId: string; children: React
       persister: shelf,
       maxAge: MAX_AGE_MS,
       buster: CACHE_VERSION,
-      hydrateOptions: {defaultOptions: {queries: {gcTime: Infinity}}},
       dehydrateOptions: {
         shouldDehydrateQuery: query =>
           query.meta?.persist === true && query.state.data !== undefined,

@@ -1,10 +1,8 @@
-export {AmountField} from './AmountField';
 export {amountTextSchema, amountToInput, readAmount} from './amounts';
 export {FormAmount, FormCountry, FormDate, FormSelect, FormText} from './bound';
 export {CountryPicker} from './CountryPicker';
 export {DateField} from './DateField';
 export {Field} from './Field';
-export {Select} from './Select';
 export {TextField} from './TextField';
 export {useLeaveGuard} from './useLeaveGuard';
 export {useZodForm} from './useZodForm';

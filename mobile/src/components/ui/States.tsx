@@ -35,13 +35,7 @@ export function EmptyState({icon, tone, title, message, action}: EmptyStateProps
   );
 }
 
-export function ErrorState({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => unknown;
-}): ReactElement {
+function ErrorState({error, onRetry}: {error: unknown; onRetry: () => unknown}): ReactElement {
   const {t} = useTranslation();
   return (
     <EmptyState
