@@ -9,8 +9,8 @@ type Platform = (typeof PLATFORMS)[number];
 const packageFile = (project: Project, file: string): string =>
   path.join(project.root, '../node_modules', file);
 
-function run(project: Project, program: string, args: string[]): string {
-  const options = {cwd: project.root, stdio: 'pipe', maxBuffer: 2 ** 26} as const;
+function run(project: Project, program: string, args: string[], env = process.env): string {
+  const options = {cwd: project.root, env, stdio: 'pipe', maxBuffer: 2 ** 26} as const;
   return execFileSync(program, args, options).toString();
 }
 
@@ -52,7 +52,9 @@ export function codegenFaults(project: Project, output: string): string[] {
     rmSync(folder, {recursive: true, force: true});
     mkdirSync(folder, {recursive: true});
     const args = ['-p', project.root, '-t', platform, '-o', folder, '--forceOutputPath'];
-    runScript(project, 'react-native/scripts/generate-codegen-artifacts.js', args);
+    const script = packageFile(project, 'react-native/scripts/generate-codegen-artifacts.js');
+    // It leaves its temporary folders behind.
+    run(project, process.execPath, [script, ...args], {...process.env, TMPDIR: output});
     const made = readdirSync(folder, {recursive: true, encoding: 'utf8'});
     return made.some(file => file.includes('Keychain')) ? [] : [`No glue was made for ${platform}`];
   });
