@@ -152,6 +152,10 @@ for (const history of ['an open conversation', 'no conversation yet']) {
     await expect(statusMark(chatRow(kofi.page, ama), '120 unread messages')).toBeVisible();
     await chatRow(kofi.page, ama).click();
     await expect(bubbles(kofi.page, 'm120')).toBeInViewport();
+    // As when the keyboard opens.
+    await kofi.page.setViewportSize({width: 360, height: 400});
+    await expect(bubbles(kofi.page, 'm120')).toBeInViewport();
+    await kofi.page.setViewportSize({width: 360, height: 640});
     expect(await readAll(kofi.page, 'm1')).toEqual(bodies);
   });
 }

@@ -1,12 +1,11 @@
 import type {Conversation} from '@amps/core';
-import {Avatar, Button, ErrorNotice, IconButton, ListRow, Sheet, Text} from '@components/ui';
+import {Avatar, Button, ErrorNotice, ListRow, Sheet, Text} from '@components/ui';
 import {useOnline} from '@services/connectivity';
 import {useMutation} from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {setBlocked} from '../../data/chats';
 import {detailOf} from '../previews';
 
@@ -42,7 +41,13 @@ export function ContactButton({conversation}: Props): ReactElement {
   const {peer} = conversation;
   return (
     <>
-      <IconButton icon={EllipsisVertical} label={t('contact')} onPress={() => setOpen(true)} />
+      <Pressable
+        role="button"
+        aria-label={t('contact')}
+        onPress={() => setOpen(true)}
+        className="-mx-1 h-11 w-11 items-center justify-center active:opacity-70">
+        <Avatar name={peer.displayName} photoUrl={peer.photoUrl} size={38} />
+      </Pressable>
       <Sheet visible={open} onClose={() => setOpen(false)} title={t('contact')}>
         <ListRow
           plain

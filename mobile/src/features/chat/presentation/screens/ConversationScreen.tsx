@@ -1,4 +1,4 @@
-import {Avatar, confirm, IconButton, QueryView, Screen, toast, useMoneyText} from '@components/ui';
+import {confirm, IconButton, QueryView, Screen, toast, useMoneyText} from '@components/ui';
 import {ReturnSheet} from '@features/payments';
 import {useAppNavigation, type ScreenProps} from '@navigation/routes';
 import {useOnline} from '@services/connectivity';
@@ -40,7 +40,6 @@ function HeaderActions({conversation}: Pick<Chat, 'conversation'>): ReactElement
         disabled={!online}
         onPress={() => navigation.navigate('Send', {recipientId: peer.id})}
       />
-      <ContactButton conversation={conversation} />
     </>
   );
 }
@@ -76,7 +75,7 @@ function OpenConversation({chat}: {chat: Chat}): ReactElement {
     <Screen
       title={name}
       subtitle={peer.deleted ? undefined : `@${peer.handle}`}
-      leading={<Avatar name={name} photoUrl={peer.photoUrl} size={36} />}
+      leading={peer.deleted ? undefined : <ContactButton conversation={conversation} />}
       actions={<HeaderActions conversation={conversation} />}
       scroll={false}
       padded={false}>

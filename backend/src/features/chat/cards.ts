@@ -1,0 +1,54 @@
+import type {PaymentCard} from '@amps/core';
+import type {Context} from '../../platform/context';
+import {prepare} from '../../platform/database';
+import {announceMessages, appendMessages, type Draft} from './append';
+import {inBatch} from './batches';
+import {conversationIdOf} from './pairs';
+
+const MAX_CARDS_AT_ONCE = 1000;
+
+interface ClaimedPayment extends PaymentCard {
+  id: string;
+  senderId: string;
+  recipientId: string;
+}
+
+const claimPayments = prepare<ClaimedPayment>(`
+  with claimed as (
+    delete from payment_follow_ups where payment_id = any(array(
+      select payment_id from payment_follow_ups
+      order by payment_id limit ${MAX_CARDS_AT_ONCE} for update skip locked))
+    returning payment_id)
+  select id, sender_id, recipient_id, action, amount_minor, currency, note, status, related_id
+  from claimed join payments on id = payment_id
+  order by id`);
+
+function cardOf(payment: ClaimedPayment): Draft {
+  const {id, senderId, recipientId} = payment;
+  return {
+    id,
+    clientId: id,
+    refId: id,
+    kind: 'payment',
+    payment,
+    senderId,
+    recipientId,
+    conversationId: conversationIdOf(senderId, recipientId),
+    body: null,
+    mediaId: null,
+    details: null,
+    silent: false,
+  };
+}
+
+/**
+ * Writes the cards that the ledger has asked for. A follow-up row goes in the transaction that
+ * writes its card, so a crash leaves either the one or the other. Returns true if more is waiting.
+ */
+export async function writePaymentCards(ctx: Context, now: Date): Promise<boolean> {
+  const posted = await inBatch(ctx.db, async tx =>
+    appendMessages(tx, now, (await claimPayments(tx)).map(cardOf)),
+  );
+  announceMessages(ctx, posted);
+  return posted.length === MAX_CARDS_AT_ONCE;
+}
