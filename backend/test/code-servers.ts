@@ -16,6 +16,8 @@ export async function startSmsCentre() {
     mood: 'accept' as 'accept' | 'throttle' | 'silent' | 'hang up',
     sessions,
     commands: [] as string[],
+    /** Each gives the late answer to a request that met silence. */
+    unanswered: [] as (() => void)[],
     messages: [] as {to: string; text: string; pdu: PDU}[],
     count: (command: string) => centre.commands.filter(seen => seen === command).length,
     async stop() {
@@ -41,9 +43,11 @@ export async function startSmsCentre() {
     session.on('error', () => session.destroy());
     session.on('pdu', (pdu: PDU) => {
       centre.commands.push(pdu.command);
-      if (pdu.isResponse() || centre.mood === 'silent') return;
+      if (pdu.isResponse()) return;
+      const answer = () => session.send(pdu.response({command_status: statusOf(pdu)}));
       if (centre.mood === 'hang up') session.destroy();
-      else session.send(pdu.response({command_status: statusOf(pdu)}));
+      else if (centre.mood === 'silent') centre.unanswered.push(answer);
+      else answer();
     });
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
