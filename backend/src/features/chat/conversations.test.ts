@@ -110,13 +110,13 @@ test('a deleted account leaves its text but no photos, and the last to go leaves
   const {id, ama, kofi} = await chattingPair(server);
   await ama.say('goodbye');
   await ama.emit({kind: 'image', mediaId: (await uploadTestImage(ama.user)).id});
-  await ama.user.ok('DELETE', '/me', {});
+  await ama.user.ok('POST', '/me/delete', {});
 
   expect(await kofi.messages()).toMatchObject([{body: 'goodbye'}]);
   expect(await kofi.view()).toMatchObject({peer: {deleted: true}, unreadCount: 1, deletedCount: 1});
   expect((await kofi.emit({body: 'wait'})).error.code).toBe('chat_closed');
 
-  await kofi.user.ok('DELETE', '/me', {});
+  await kofi.user.ok('POST', '/me/delete', {});
   const {db} = server.ctx;
   expect(
     await db.selectFrom('messages').selectAll().where('conversationId', '=', id).execute(),

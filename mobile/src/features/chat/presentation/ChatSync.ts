@@ -39,7 +39,7 @@ async function catchUp(): Promise<void> {
   const running = queryClient
     .getQueryCache()
     .findAll({queryKey: ['chat'], fetchStatus: 'fetching'});
-  await Promise.allSettled(running.map(query => query.promise));
+  await Promise.allSettled(running.flatMap(query => query.promise ?? []));
   await Promise.all([
     syncList(),
     queryClient.refetchQueries({queryKey: CHATS_KEY, type: 'active'}),
