@@ -1,4 +1,5 @@
 import {SANDBOX_CODE} from '@amps/core';
+import NetInfo from '@react-native-community/netinfo';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {useSession} from '@store/session';
 import {launchApp} from '../../../test/app';
@@ -32,6 +33,8 @@ it('signs a new user up, with her country taken from her number', async () => {
 it('does not take a keystore that cannot be read for a sign-out', async () => {
   await launchApp(await sandbox.signUp('kofi'));
   screen.unmount();
+  // NetInfo leaves a probe running if it is configured again before it has wound down.
+  await NetInfo.refresh();
   useSession.setState({tokens: null, user: null});
 
   phone.keystore.locked = true;
