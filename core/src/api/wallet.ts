@@ -138,7 +138,7 @@ export const statementQuerySchema = historyFilterSchema.pick({
 });
 export type StatementQuery = z.infer<typeof statementQuerySchema>;
 
-export const receiptCheckQuerySchema = z.object({reference: lineSchema(60).min(1)});
+export const receiptCheckQuerySchema = z.object({reference: textSchema(2000).min(1)});
 export const receiptCheckSchema = z.object({
   verdict: z.enum(['received', 'pending', 'failed', 'reversed', 'sent_by_you', 'not_yours']),
   transaction: transactionSchema.nullable(),

@@ -1,0 +1,54 @@
+import {textToSign, type PaymentTerms} from '@amps/core';
+import {LRUCache} from 'lru-cache';
+import {createPublicKey, verify, type KeyObject} from 'node:crypto';
+import {BatchQueue} from '../../platform/batch-queue';
+import type {Caller} from '../../platform/caller';
+import {perContext, type Context} from '../../platform/context';
+import {prepare} from '../../platform/database';
+import {invalidFields, Problem} from '../../platform/problem';
+import {assertNotLocked} from './check-pin';
+
+interface Standing {
+  publicKey: string | null;
+  lockedUntil: Date | null;
+}
+
+const findStandings = prepare<Standing>(`
+  select (select public_key from device_keys where session_id = caller.session_id),
+         (select locked_until from pins where user_id = caller.user_id)
+  from unnest($1::uuid[], $2::uuid[]) with ordinality as caller (session_id, user_id, place) order by place`);
+
+const standings = perContext(
+  ctx =>
+    new BatchQueue<Caller, Standing>(callers =>
+      findStandings(ctx.db, callers.map(caller => caller.sessionId), callers.map(caller => caller.userId)),
+    ),
+);
+
+const parsedKeys = new LRUCache<string, KeyObject>({
+  max: 10_000,
+  memoMethod: spki => createPublicKey({key: Buffer.from(spki, 'base64'), format: 'der', type: 'spki'}),
+});
+
+export function assertUsableKey(spki: string): void {
+  try {
+    const key = parsedKeys.memo(spki);
+    if (key.asymmetricKeyType === 'rsa' && (key.asymmetricKeyDetails?.modulusLength ?? 0) >= 2048) return;
+  } catch {
+    // Refused below, like a key of the wrong kind.
+  }
+  throw invalidFields([{field: 'publicKey', message: 'must be an RSA key of 2048 bits or more, as base64 SPKI'}]);
+}
+
+export async function checkNotLocked(ctx: Context, caller: Caller): Promise<void> {
+  assertNotLocked(ctx, (await standings(ctx).add(caller)).lockedUntil);
+}
+
+export async function checkSignature(ctx: Context, caller: Caller, terms: PaymentTerms<string>, signature: string): Promise<void> {
+  const {publicKey, lockedUntil} = await standings(ctx).add(caller);
+  assertNotLocked(ctx, lockedUntil);
+  const signed = Buffer.from(textToSign(terms as PaymentTerms));
+  if (!publicKey || !verify('sha256', signed, parsedKeys.memo(publicKey), Buffer.from(signature, 'base64'))) {
+    throw new Problem('bad_signature');
+  }
+}

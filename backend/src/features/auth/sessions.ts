@@ -1,0 +1,60 @@
+import type {Tokens} from '@amps/core';
+import {sql} from 'kysely';
+import {BatchQueue} from '../../platform/batch-queue';
+import type {Caller} from '../../platform/caller';
+import {after, DAY, SECOND} from '../../platform/clock';
+import {perContext, type Context} from '../../platform/context';
+import {prepare} from '../../platform/database';
+import {Problem} from '../../platform/problem';
+import {newId} from '../../platform/random';
+import './tables';
+import {issueTokens, readToken} from './tokens';
+
+const IDLE_LIFETIME = 180 * DAY;
+
+type LiveSession = Omit<Caller, 'tokenExpiresAt'>;
+
+const findLive = prepare<LiveSession>(`
+  select sessions.id as session_id, user_id,
+    (select handle is not null from users where users.id = user_id) as has_profile
+  from sessions where sessions.id = any($1::uuid[]) and ended_at is null`);
+
+// Every request asks the database, so that a sign-out holds at once on every process.
+const liveSessions = perContext(
+  ctx =>
+    new BatchQueue<string, LiveSession | undefined>(async ids => {
+      const found = new Map((await findLive(ctx.db, ids)).map(row => [row.sessionId, row]));
+      return ids.map(id => found.get(id));
+    }),
+);
+
+export async function authenticate(ctx: Context, accessToken: string): Promise<Caller> {
+  const {sid, exp} = readToken(ctx, 'access', accessToken);
+  const tokenExpiresAt = new Date(exp * SECOND);
+  const session = tokenExpiresAt > ctx.clock.now() && (await liveSessions(ctx).add(sid));
+  if (!session) throw new Problem('unauthorized');
+  return {...session, tokenExpiresAt};
+}
+
+export async function startSession(ctx: Context, userId: string, deviceLabel: string): Promise<Tokens> {
+  const id = newId();
+  const now = ctx.clock.now();
+  await ctx.db.insertInto('sessions').values({id, userId, deviceLabel, createdAt: now, refreshedAt: now}).execute();
+  return issueTokens(ctx, id, 0);
+}
+
+/** A refresh token stays good until its successor is used, since the reply may have been lost. */
+export async function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {
+  const {sid, gen} = readToken(ctx, 'refresh', refreshToken);
+  const now = ctx.clock.now();
+  const {generation} = await ctx.db
+    .updateTable('sessions')
+    .set({generation: gen + 1, refreshedAt: now})
+    .where('id', '=', sid)
+    .where(sql<boolean>`generation between ${gen} and ${gen + 1}`)
+    .where('endedAt', 'is', null)
+    .where('refreshedAt', '>', after(now, -IDLE_LIFETIME))
+    .returning('generation')
+    .executeTakeFirstOrThrow(() => new Problem('unauthorized'));
+  return issueTokens(ctx, sid, generation);
+}

@@ -1,0 +1,13 @@
+export {account} from './accounts';
+export {advancePayment, lockPayment, type PaymentStep} from './advance';
+export {auditLedger} from './audit';
+export {lockWallet, readBalances} from './balances';
+export type {Movement} from './books';
+export {onFollowUps} from './events';
+export {findKey, outcomeOf, paymentOrThrow} from './keys';
+export {amountLimitOf, readAllowances} from './limits';
+export type {PaymentOrder, Terms} from './orders';
+export {postPayment} from './post';
+export {cancelKey, refusePayment, submitPayment} from './queue';
+export type {Payment} from './tables';
+export {receiptUrlOf, toTransaction, TYPE_OF_ACTION} from './view';

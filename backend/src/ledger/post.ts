@@ -1,0 +1,56 @@
+import type {Context} from '../platform/context';
+import {afterCommit, prepare, type Tx} from '../platform/database';
+import {Problem} from '../platform/problem';
+import {lockAccounts} from './accounts';
+import {accountsOf, Books} from './books';
+import {decideGroup, type Decision} from './decide';
+import {announce} from './events';
+import {readKeys} from './keys';
+import {readHourlyUse} from './limits';
+import {movementOf, type LedgerRequest, type PaymentOrder} from './orders';
+import type {Payee, Payer} from './refusals';
+import type {Payment} from './tables';
+import {writeBooks} from './write';
+
+const lockPayers = prepare<Payer>(`
+  select id, display_name, frozen_at, hold_until, deleted_at from users
+  where id = any($1::uuid[]) order by id for no key update`);
+
+const findPayees = prepare<Payee>(`
+  select id, display_name from users
+  where id = any($1::uuid[]) and deleted_at is null and handle is not null`);
+
+function byId<Row extends {id: string}>(rows: Row[]): Map<string, Row> {
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+/** The one posting path. It locks paying users and then accounts, each in id order. */
+export async function postGroup(ctx: Context, tx: Tx, requests: LedgerRequest[]): Promise<Decision[]> {
+  const orders = requests.filter(request => request.kind === 'pay').map(({key}) => key);
+  const userIds = requests.map(({key}) => key.senderId);
+  const payers = byId(await lockPayers(tx, userIds));
+  const movements = orders.map(movementOf).filter(movement => movement !== undefined);
+  const books = new Books(await lockAccounts(tx, movements.flatMap(accountsOf)));
+
+  // These run after the locks are held, so they see all that the last holder wrote.
+  const now = ctx.clock.now();
+  const usedKeys = await readKeys(tx, userIds, requests.map(({key}) => key.idempotencyKey));
+  const payees = byId(await findPayees(tx, orders.flatMap(order => order.recipientId ?? [])));
+  const hourlyUse = await readHourlyUse(tx, [...payers.keys()], now);
+
+  const state = {now, limits: ctx.config, books, payers, payees, hourlyUse, usedKeys};
+  const {decisions, records, changes} = decideGroup(requests, state);
+  await writeBooks(tx, now, books, records);
+  afterCommit(tx, () => announce(ctx, changes));
+  return decisions;
+}
+
+/**
+ * Posts inside the caller's transaction, which has already locked its own rows. A refusal is
+ * thrown and so rolled back: it is not final until `refusePayment` has stored it.
+ */
+export async function postPayment(ctx: Context, tx: Tx, order: PaymentOrder): Promise<{payment: Payment; isNew: boolean}> {
+  const [{outcome, isNew}] = (await postGroup(ctx, tx, [{kind: 'pay', key: order}])) as [Decision];
+  if (!(outcome instanceof Problem)) return {payment: outcome, isNew};
+  throw isNew ? new Problem(outcome.code, {...outcome.facts, final: undefined}) : outcome;
+}

@@ -1,0 +1,63 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import {Problem} from './problem';
+
+interface Waiting<Request, Result> {
+  request: Request;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+interface BatchLimits {
+  maxBatch?: number;
+  maxWaiting?: number;
+  /** How many batches may be under way at once. Above 1, order is not kept. */
+  lanes?: number;
+}
+
+/**
+ * Gathers the requests that arrive while a batch is under way into the next one. None waits on a
+ * timer. If a batch throws, its requests are retried singly, so handlers must be idempotent.
+ */
+export class BatchQueue<Request, Result> {
+  private readonly waiting: Waiting<Request, Result>[] = [];
+  private readonly limits: Required<BatchLimits>;
+  private busyLanes = 0;
+
+  /** `handle` returns one result for each request, in order. */
+  constructor(
+    private readonly handle: (requests: Request[]) => Promise<Result[]>,
+    limits: BatchLimits = {},
+  ) {
+    this.limits = {maxBatch: 256, maxWaiting: 4096, lanes: 1, ...limits};
+  }
+
+  add(request: Request): Promise<Result> {
+    if (this.waiting.length >= this.limits.maxWaiting) return Promise.reject(new Problem('busy'));
+    return new Promise((resolve, reject) => {
+      this.waiting.push({request, resolve, reject});
+      if (this.busyLanes < this.limits.lanes) void this.drain();
+    });
+  }
+
+  private async drain(): Promise<void> {
+    this.busyLanes += 1;
+    do {
+      // Requests that arrived in the same turn of the event loop travel together.
+      await nextTurn();
+      
+      const batch = this.waiting.splice(0, this.limits.maxBatch);
+      if (batch.length > 0) await this.settle(batch);
+    } while (this.waiting.length > 0);
+    this.busyLanes -= 1;
+  }
+
+  private async settle(batch: Waiting<Request, Result>[]): Promise<void> {
+    try {
+      const results = await this.handle(batch.map(({request}) => request));
+      batch.forEach(({resolve}, index) => resolve(results[index] as Result));
+    } catch (error) {
+      if (batch.length === 1) batch[0]?.reject(error);
+      else for (const single of batch) await this.settle([single]);
+    }
+  }
+}

@@ -1,0 +1,74 @@
+import {healthSchema} from '@amps/core';
+import Fastify from 'fastify';
+import {serializerCompiler, validatorCompiler, type ZodTypeProvider} from 'fastify-type-provider-zod';
+import helmet from 'helmet';
+import {sql} from 'kysely';
+import type {Authenticate} from '../caller';
+import {MINUTE} from '../clock';
+import type {Context} from '../context';
+import {notFound} from '../problem';
+import type {Api} from './api';
+import {sendProblem} from './errors';
+import {guardRoutes} from './guard';
+import {measureRoutes} from './metrics';
+import {describeRoutes} from './openapi';
+
+const MAX_BODY_BYTES = 128 * 1024;
+
+function readJsonBodies(api: Api): void {
+  const parse = api.getDefaultJsonParser('error', 'error');
+  // Many clients name JSON as the type even when they send no body.
+  api.addContentTypeParser<string>('application/json', {parseAs: 'string'}, (request, body, done) => {
+    if (body === '') done(null, undefined);
+    else void parse(request, body, done);
+  });
+}
+
+function logRequests(api: Api, ctx: Context): void {
+  // Only the route's pattern: addresses hold phone numbers and secret links.
+  api.addHook('onResponse', (request, reply, done) => {
+    const {method, routeOptions, ip, caller} = request;
+    const ms = Math.round(reply.elapsedTime);
+    ctx.log.info({method, route: routeOptions.url, status: reply.statusCode, ms, ip, userId: caller?.userId}, 'request');
+    done();
+  });
+}
+
+export async function createApi(ctx: Context, authenticate: Authenticate): Promise<Api> {
+  const {sandbox, trustedProxies, metricsPort} = ctx.config;
+  const api = Fastify({
+    // Fastify's own lines quote the address.
+    loggerInstance: ctx.log.child({}, {level: 'error'}),
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    // Long enough for a photo on 3G.
+    requestTimeout: 5 * MINUTE,
+    frameworkErrors: (error, _request, reply) => void sendProblem(ctx, reply, error),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler((error, _request, reply) => sendProblem(ctx, reply, error));
+  api.setNotFoundHandler((_request, reply) => sendProblem(ctx, reply, notFound()));
+  readJsonBodies(api);
+
+  const setSecurityHeaders = helmet({
+    contentSecurityPolicy: {useDefaults: false, directives: {defaultSrc: ["'none'"], frameAncestors: ["'none'"]}},
+    strictTransportSecurity: !sandbox,
+  });
+  api.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
+  guardRoutes(api, ctx, authenticate);
+  if (ctx.log.isLevelEnabled('info')) logRequests(api, ctx);
+  if (metricsPort) measureRoutes(api, ctx, metricsPort);
+  await describeRoutes(api);
+
+  api.get(
+    '/health',
+    {config: {access: 'public'}, schema: {summary: 'Ready to serve', response: {200: healthSchema}}},
+    async () => {
+      await sql`select`.execute(ctx.db);
+      return {status: 'ready' as const, sandbox};
+    },
+  );
+  return api;
+}

@@ -1,0 +1,2 @@
+export {onSocketRequest} from './requests';
+export {Sockets, type UserSocket} from './sockets';

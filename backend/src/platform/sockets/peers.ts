@@ -1,0 +1,70 @@
+import {createAdapter} from '@socket.io/postgres-adapter';
+import pg from 'pg';
+import type {Logger} from 'pino';
+import type {Server} from 'socket.io';
+import {SECOND} from '../clock';
+
+// Longer than the adapter's heartbeat, by which processes find each other.
+const TIME_TO_MEET_PEERS = 7 * SECOND;
+
+/** The other processes on this PostgreSQL. */
+export class Peers {
+  private io: Server | undefined;
+  private listeningSince: number | undefined;
+  private anyKnown = false;
+  private counter: NodeJS.Timeout | undefined;
+  private listener: pg.Client | undefined;
+  private left = false;
+  private readonly sending = new Set<Promise<unknown>>();
+
+  constructor(
+    private readonly pool: pg.Pool,
+    private readonly log: Logger,
+  ) {}
+
+  join(io: Server): void {
+    this.io = io;
+    const connections = {query: this.query.bind(this), connect: () => this.connectListener()};
+    const errorHandler = (err: Error): void => this.log.warn({err}, 'an event was not shared');
+    io.adapter(createAdapter(connections as unknown as pg.Pool, {errorHandler}));
+    this.counter = setInterval(() => {
+      void io.sockets.adapter.serverCount().then(count => (this.anyKnown = count > 1));
+    }, 50).unref();
+  }
+
+  mayExist(): boolean {
+    const listenedFor = performance.now() - (this.listeningSince ?? Infinity);
+    return !this.left && (this.anyKnown || listenedFor < TIME_TO_MEET_PEERS);
+  }
+
+  async leave(): Promise<void> {
+    this.left = true;
+    clearInterval(this.counter);
+    await Promise.all([...(this.io?._nsps.values() ?? [])].map(({adapter}) => adapter.close()));
+    while (this.sending.size > 0) await Promise.allSettled(this.sending);
+    this.listener?.removeAllListeners('end');
+    await this.listener?.end();
+  }
+
+  private query(text: string, values?: unknown[]): Promise<unknown> {
+    const result = this.pool.query(text, values).finally(() => this.sending.delete(result));
+    this.sending.add(result);
+    return result;
+  }
+
+  /** Outside the pool, because the adapter never gives back a listener that has died. */
+  private async connectListener(): Promise<object> {
+    const client = new pg.Client(this.pool.options);
+    client.on('error', err => this.log.warn({err}, 'stopped hearing other processes'));
+    await client.connect();
+    if (this.left) {
+      await client.end();
+      return new Promise(() => undefined);
+    }
+    // Events were missed while it was down. Clients catch up when they reconnect.
+    if (this.listener) this.io?.engine?.close();
+    this.listener = client;
+    this.listeningSince = performance.now();
+    return Object.assign(client, {release: () => undefined});
+  }
+}
