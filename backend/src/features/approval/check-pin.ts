@@ -2,12 +2,21 @@ import {PIN_TRIES} from '@amps/core';
 import type {Caller} from '../../platform/caller';
 import {after, MINUTE} from '../../platform/clock';
 import type {Context} from '../../platform/context';
-import {inTransaction} from '../../platform/database';
+import {inTransaction, type Db, type Tx} from '../../platform/database';
 import {Problem} from '../../platform/problem';
+import {lockAccount, type Session} from '../auth';
+import {assertMayGuess, markProven} from './guesses';
 import {pinMatches} from './pin-hash';
-import './tables';
+import {inSingleFile} from './single-file';
+import type {PinRow} from './tables';
 
 const LOCKOUT = 30 * MINUTE;
+
+const pinChanged = (): Problem => new Problem('busy', {detail: 'The PIN has just changed'});
+
+export function readPin(db: Db, userId: string): Promise<PinRow | undefined> {
+  return db.selectFrom('pins').selectAll().where('userId', '=', userId).executeTakeFirst();
+}
 
 export function assertNotLocked(ctx: Context, lockedUntil: Date | null): void {
   if (lockedUntil && lockedUntil > ctx.clock.now()) {
@@ -15,28 +24,89 @@ export function assertNotLocked(ctx: Context, lockedUntil: Date | null): void {
   }
 }
 
+async function strike(
+  ctx: Context,
+  tx: Tx,
+  {userId, sessionId}: Caller,
+  earlierStrikes: number,
+): Promise<Problem> {
+  const strikes = earlierStrikes + 1;
+  const lockedUntil = strikes >= PIN_TRIES ? after(ctx.clock.now(), LOCKOUT) : null;
+  await tx
+    .updateTable('pins')
+    .set({strikes: lockedUntil ? 0 : strikes, lockedUntil})
+    .where('userId', '=', userId)
+    .execute();
+  await tx
+    .updateTable('sessions')
+    .set(eb => ({wrongPins: eb('wrongPins', '+', 1)}))
+    .where('id', '=', sessionId)
+    .execute();
+  return new Problem('wrong_pin', {
+    triesLeft: PIN_TRIES - strikes,
+    lockedUntil: lockedUntil?.toISOString(),
+  });
+}
+
 /**
  * The hash is computed outside any lock. Its verdict, right or wrong, then waits for the same row
  * lock and counts only if the account is still unlocked, so parallel guesses get five tries.
+ * Returns the hash that the PIN matched.
  */
-export async function checkPin(ctx: Context, {userId}: Caller, pin: string): Promise<void> {
-  const before = await ctx.db
+async function matchPin(ctx: Context, caller: Caller, pin: string): Promise<string> {
+  const {userId, sessionId} = caller;
+  const {pinHash, lockedUntil, proven} = await ctx.db
     .selectFrom('pins')
-    .select(['pinHash', 'lockedUntil'])
-    .where('userId', '=', userId)
+    .innerJoin('sessions', 'sessions.userId', 'pins.userId')
+    .select(['pinHash', 'lockedUntil', 'proven'])
+    .where('sessions.id', '=', sessionId)
     .executeTakeFirstOrThrow(() => new Problem('pin_not_set'));
-  assertNotLocked(ctx, before.lockedUntil);
-  const isRight = await pinMatches(ctx, before.pinHash, pin);
+  await assertMayGuess(ctx.db, {userId, proven});
+  assertNotLocked(ctx, lockedUntil);
+  const isRight = await pinMatches(ctx, pinHash, pin);
 
   const refusal = await inTransaction(ctx.db, async tx => {
-    const row = await tx.selectFrom('pins').selectAll().where('userId', '=', userId).forUpdate().executeTakeFirst();
-    if (row?.pinHash !== before.pinHash) throw new Problem('busy', {detail: 'The PIN has just changed'});
+    const row = await tx
+      .selectFrom('pins')
+      .selectAll()
+      .where('userId', '=', userId)
+      .forUpdate()
+      .executeTakeFirst();
+    if (row?.pinHash !== pinHash) throw pinChanged();
+    await assertMayGuess(tx, {userId, proven});
     assertNotLocked(ctx, row.lockedUntil);
-    if (isRight && row.strikes === 0) return undefined;
-    const strikes = isRight ? 0 : row.strikes + 1;
-    const lockedUntil = strikes >= PIN_TRIES ? after(ctx.clock.now(), LOCKOUT) : null;
-    await tx.updateTable('pins').set({strikes: lockedUntil ? 0 : strikes, lockedUntil}).where('userId', '=', userId).execute();
-    return isRight ? undefined : new Problem('wrong_pin', {triesLeft: PIN_TRIES - strikes, lockedUntil: lockedUntil?.toISOString()});
+    if (!isRight) return strike(ctx, tx, caller, row.strikes);
+    if (row.strikes > 0)
+      await tx.updateTable('pins').set({strikes: 0}).where('userId', '=', userId).execute();
+    if (!proven) await markProven(tx, sessionId);
+    return undefined;
   });
   if (refusal) throw refusal;
+  return pinHash;
+}
+
+export async function checkPin(ctx: Context, caller: Caller, pin: string): Promise<void> {
+  await inSingleFile(caller.userId, () => matchPin(ctx, caller, pin));
+}
+
+/**
+ * Makes a change that needs the PIN, where the account has one. It runs under the account's lock,
+ * and only if the PIN is still the one that was checked.
+ */
+export async function withPin<Result>(
+  ctx: Context,
+  caller: Caller,
+  pin: string | undefined,
+  change: (tx: Tx, session: Session, current: PinRow | undefined) => Promise<Result>,
+): Promise<Result> {
+  const matched =
+    pin === undefined
+      ? undefined
+      : await inSingleFile(caller.userId, () => matchPin(ctx, caller, pin));
+  return inTransaction(ctx.db, async tx => {
+    const session = await lockAccount(tx, caller);
+    const current = await readPin(tx, caller.userId);
+    if (current?.pinHash !== matched) throw matched ? pinChanged() : new Problem('pin_required');
+    return change(tx, session, current);
+  });
 }

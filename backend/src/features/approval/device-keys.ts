@@ -4,9 +4,9 @@ import {createPublicKey, verify, type KeyObject} from 'node:crypto';
 import {BatchQueue} from '../../platform/batch-queue';
 import type {Caller} from '../../platform/caller';
 import {perContext, type Context} from '../../platform/context';
-import {prepare} from '../../platform/database';
+import {prepare, type Tx} from '../../platform/database';
 import {invalidFields, Problem} from '../../platform/problem';
-import {assertNotLocked} from './check-pin';
+import {assertNotLocked, withPin} from './check-pin';
 
 interface Standing {
   publicKey: string | null;
@@ -21,34 +21,72 @@ const findStandings = prepare<Standing>(`
 const standings = perContext(
   ctx =>
     new BatchQueue<Caller, Standing>(callers =>
-      findStandings(ctx.db, callers.map(caller => caller.sessionId), callers.map(caller => caller.userId)),
+      findStandings(
+        ctx.db,
+        callers.map(caller => caller.sessionId),
+        callers.map(caller => caller.userId),
+      ),
     ),
 );
 
 const parsedKeys = new LRUCache<string, KeyObject>({
   max: 10_000,
-  memoMethod: spki => createPublicKey({key: Buffer.from(spki, 'base64'), format: 'der', type: 'spki'}),
+  memoMethod: spki =>
+    createPublicKey({key: Buffer.from(spki, 'base64'), format: 'der', type: 'spki'}),
 });
 
-export function assertUsableKey(spki: string): void {
+function assertUsableKey(spki: string): void {
   try {
     const key = parsedKeys.memo(spki);
-    if (key.asymmetricKeyType === 'rsa' && (key.asymmetricKeyDetails?.modulusLength ?? 0) >= 2048) return;
+    if (key.asymmetricKeyType === 'rsa' && (key.asymmetricKeyDetails?.modulusLength ?? 0) >= 2048)
+      return;
   } catch {
     // Refused below, like a key of the wrong kind.
   }
-  throw invalidFields([{field: 'publicKey', message: 'must be an RSA key of 2048 bits or more, as base64 SPKI'}]);
+  throw invalidFields([
+    {field: 'publicKey', message: 'must be an RSA key of 2048 bits or more, as base64 SPKI'},
+  ]);
 }
 
 export async function checkNotLocked(ctx: Context, caller: Caller): Promise<void> {
   assertNotLocked(ctx, (await standings(ctx).add(caller)).lockedUntil);
 }
 
-export async function checkSignature(ctx: Context, caller: Caller, terms: PaymentTerms<string>, signature: string): Promise<void> {
+export async function checkSignature(
+  ctx: Context,
+  caller: Caller,
+  terms: PaymentTerms<string>,
+  signature: string,
+): Promise<void> {
   const {publicKey, lockedUntil} = await standings(ctx).add(caller);
   assertNotLocked(ctx, lockedUntil);
   const signed = Buffer.from(textToSign(terms as PaymentTerms));
-  if (!publicKey || !verify('sha256', signed, parsedKeys.memo(publicKey), Buffer.from(signature, 'base64'))) {
+  if (
+    !publicKey ||
+    !verify('sha256', signed, parsedKeys.memo(publicKey), Buffer.from(signature, 'base64'))
+  ) {
     throw new Problem('bad_signature');
   }
+}
+
+export async function enrolDeviceKey(
+  ctx: Context,
+  caller: Caller,
+  publicKey: string,
+  pin: string,
+): Promise<void> {
+  assertUsableKey(publicKey);
+  const key = {publicKey, createdAt: ctx.clock.now()};
+  await withPin(ctx, caller, pin, tx =>
+    tx
+      .insertInto('deviceKeys')
+      .values({sessionId: caller.sessionId, ...key})
+      .onConflict(conflict => conflict.column('sessionId').doUpdateSet(key))
+      .execute(),
+  );
+}
+
+export async function removeDeviceKeys(tx: Tx, userId: string): Promise<void> {
+  const sessions = tx.selectFrom('sessions').select('id').where('userId', '=', userId);
+  await tx.deleteFrom('deviceKeys').where('sessionId', 'in', sessions).execute();
 }

@@ -1,6 +1,28 @@
 import type {Feature} from '../../platform/feature';
+import {closeCodeSenders} from './codes';
+import {endSessions} from './devices';
+import {wellKnownRoutes} from './relying-party';
 import {authRoutes} from './routes';
+import {authSettings} from './settings';
 
-export {authenticate, startSession} from './sessions';
+export {endSessions, listDevices, lockAccount, lockUser} from './devices';
+export {readIdentifier} from './identifier';
+export {notifyOtherDevices} from './notices';
+export {addPasskey, listPasskeys, passkeyCreationOptions} from './passkeys';
+export {authenticate} from './sessions';
+export type {Session} from './tables';
 
-export const auth: Feature = {name: 'auth', routes: authRoutes};
+export const auth: Feature = {
+  name: 'auth',
+  settings: authSettings,
+  routes(api, ctx) {
+    authRoutes(api, ctx);
+    wellKnownRoutes(api, ctx);
+  },
+  async eraseAccount(ctx, tx, userId) {
+    await endSessions(ctx, tx, userId);
+    await tx.deleteFrom('passkeys').where('userId', '=', userId).execute();
+    await tx.updateTable('sessions').set({deviceLabel: ''}).where('userId', '=', userId).execute();
+  },
+  close: closeCodeSenders,
+};

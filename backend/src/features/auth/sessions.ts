@@ -2,15 +2,12 @@ import type {Tokens} from '@amps/core';
 import {sql} from 'kysely';
 import {BatchQueue} from '../../platform/batch-queue';
 import type {Caller} from '../../platform/caller';
-import {after, DAY, SECOND} from '../../platform/clock';
+import {after, SECOND} from '../../platform/clock';
 import {perContext, type Context} from '../../platform/context';
 import {prepare} from '../../platform/database';
 import {Problem} from '../../platform/problem';
-import {newId} from '../../platform/random';
-import './tables';
+import {IDLE_LIFETIME} from './devices';
 import {issueTokens, readToken} from './tokens';
-
-const IDLE_LIFETIME = 180 * DAY;
 
 type LiveSession = Omit<Caller, 'tokenExpiresAt'>;
 
@@ -34,13 +31,6 @@ export async function authenticate(ctx: Context, accessToken: string): Promise<C
   const session = tokenExpiresAt > ctx.clock.now() && (await liveSessions(ctx).add(sid));
   if (!session) throw new Problem('unauthorized');
   return {...session, tokenExpiresAt};
-}
-
-export async function startSession(ctx: Context, userId: string, deviceLabel: string): Promise<Tokens> {
-  const id = newId();
-  const now = ctx.clock.now();
-  await ctx.db.insertInto('sessions').values({id, userId, deviceLabel, createdAt: now, refreshedAt: now}).execute();
-  return issueTokens(ctx, id, 0);
 }
 
 /** A refresh token stays good until its successor is used, since the reply may have been lost. */

@@ -1,18 +1,44 @@
-import type {Generated} from 'kysely';
+import type {SecurityNotice} from '@amps/core';
+import type {Generated, Selectable} from 'kysely';
 
-export interface SessionsTable {
+/** One sign-in on one device. Ids rise with time, so the smaller of two is the older. */
+interface SessionsTable {
   id: string;
   userId: string;
   deviceLabel: string;
   /** How many times its refresh token has been rotated. */
   generation: Generated<number>;
+  /** It began before Profile setup was finished. */
+  createdAccount: Generated<boolean>;
+  /** It has given the right PIN or the recovery code. */
+  proven: Generated<boolean>;
+  wrongPins: Generated<number>;
+  wrongRecoveryCodes: Generated<number>;
+  recoveryTriesResetAt: Date | null;
   createdAt: Date;
   refreshedAt: Date;
   endedAt: Date | null;
+}
+export type Session = Selectable<SessionsTable>;
+
+interface PasskeysTable {
+  id: string;
+  userId: string;
+  /** The sign-in that added it. */
+  sessionId: string;
+  credentialId: string;
+  publicKey: string;
+  counter: number;
+  createdAt: Date;
+  lastUsedAt: Date | null;
 }
 
 declare module '../../platform/database/tables' {
   interface Tables {
     sessions: SessionsTable;
+    passkeys: PasskeysTable;
+    deviceKeys: {sessionId: string; publicKey: string; createdAt: Date};
+    signInCodes: {identifierHash: string; codeHash: string; tries: number; expiresAt: Date};
+    securityNotices: Omit<SecurityNotice, 'createdAt'> & {sessionId: string; createdAt: Date};
   }
 }

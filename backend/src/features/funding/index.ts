@@ -1,3 +1,21 @@
 import type {Feature} from '../../platform/feature';
+import {eraseDestinations} from './destinations';
+import {payoutCommand} from './operator/payout';
+import {reconcileCommand} from './operator/reconcile';
+import {listReviewsCommand, settleCommand} from './operator/review-queue';
+import {pollDue} from './poller';
+import {fundingSettings} from './rails';
+import {JOB} from './requests';
+import {fundingRoutes} from './routes';
 
-export const funding: Feature = {name: 'funding'};
+export {collectHostedPayment, onHostedPayment, readCollection, type Collection} from './hosted';
+export {railOf} from './rails';
+
+export const funding: Feature = {
+  name: JOB,
+  settings: fundingSettings,
+  routes: fundingRoutes,
+  runDue: pollDue,
+  eraseAccount: eraseDestinations,
+  commands: [listReviewsCommand, settleCommand, reconcileCommand, payoutCommand],
+};

@@ -1,3 +1,12 @@
 import type {Feature} from '../../platform/feature';
+import {mediaRoutes} from './routes';
+import {eraseMedia, sweepMedia} from './sweep';
 
-export const media: Feature = {name: 'media'};
+export {setAttachments} from './attachments';
+
+export const media: Feature = {
+  name: 'media',
+  routes: mediaRoutes,
+  runDue: sweepMedia,
+  eraseAccount: eraseMedia,
+};
