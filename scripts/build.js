@@ -7,7 +7,7 @@ import {root, run} from './run.js';
 if (!run('vite build --logLevel error', {folder: 'mobile', quiet: true})) process.exit(1);
 
 const assets = join(root, 'dist/web/assets');
-for (const name of readdirSync(assets).filter(each => /\.(js|css|ttf)$/.test(each))) {
+for (const name of readdirSync(assets).filter(each => /\.(js|css)$/.test(each))) {
   writeFileSync(join(assets, `${name}.gz`), gzipSync(readFileSync(join(assets, name))));
 }
 
