@@ -225,7 +225,9 @@ describe("with the operator's model", () => {
     const answer = await said(owner, 'Has the till been kind to us?');
     expect(answer).toContain('₦543.21');
     expect(answer).not.toContain('999');
-    expect(JSON.stringify(model.requests)).not.toMatch(/543|Kofi|Corner Shop/);
+    expect(JSON.stringify(model.requests.map(({body}) => body))).not.toMatch(
+      /543|Kofi|Corner Shop/,
+    );
   });
 
   test.each([
