@@ -1,0 +1,89 @@
+import {sql} from 'kysely';
+import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
+import {Books} from '../../src/ledger/books';
+import {TestServer} from '../server';
+import {simulate} from './simulation';
+
+const USUAL = {seed: '1', operations: 700};
+const {SIMULATION_SEED, SIMULATION_OPERATIONS} = process.env;
+const seed = SIMULATION_SEED ?? USUAL.seed;
+const operations = Number(SIMULATION_OPERATIONS ?? USUAL.operations);
+const isChosenRun = Boolean(SIMULATION_SEED ?? SIMULATION_OPERATIONS);
+
+const MUST_HAPPEN = {
+  transfer: ['completed', 'insufficient_balance', 'amount_limit', 'hourly_limit', 'key_reused'],
+  cancel: ['key_cancelled', 'completed'],
+  return: ['completed', 'not_returnable'],
+  reversal: ['completed', 'not_returnable'],
+  invoice_payment: ['completed', 'invoice_paid'],
+  'topup settled': ['completed', 'failed'],
+  'withdrawal settled': ['completed', 'failed'],
+  'hosted_payment settled': ['completed', 'failed', 'reversed'],
+  network: ['repeated', 'late', 'request_lost', 'reply_lost'],
+  provider: ['down', 'lose_request', 'lose_reply'],
+  callback: ['lost', 'repeated'],
+  server: ['restarted'],
+};
+
+let server: TestServer;
+beforeEach(async () => {
+  server = await new TestServer().start();
+});
+afterEach(async () => {
+  vi.restoreAllMocks();
+  await server.close();
+});
+
+test.runIf(isChosenRun)('a chosen run keeps every rule', {timeout: 0}, async () => {
+  expect(operations).toBeGreaterThan(0);
+  const onAudit = (done: number) => console.log(`Every rule holds after ${done} operations`);
+  const tally = await simulate(server, {seed, operations, onAudit});
+  console.table(Object.fromEntries(Object.entries(tally).sort()));
+});
+
+test.skipIf(isChosenRun)('every money action keeps every rule under every fault', async () => {
+  const happened = Object.keys(await simulate(server, USUAL));
+  const wanted = Object.entries(MUST_HAPPEN).flatMap(([subject, events]) =>
+    events.map(event => `${subject}: ${event}`),
+  );
+  expect(wanted.filter(event => !happened.includes(event))).toEqual([]);
+});
+
+describe.skipIf(isChosenRun)('it catches a ledger that', () => {
+  async function spoilNewPayments(assignment: string) {
+    const {db} = server.ctx;
+    await sql
+      .raw(
+        `create function spoil() returns trigger language plpgsql as $$
+         begin ${assignment}; return new; end $$`,
+      )
+      .execute(db);
+    await sql`create trigger spoil before insert on payments for each row
+      when (new.action = 'transfer') execute function spoil()`.execute(db);
+  }
+
+  async function expectToBreak(rule: string) {
+    const failure = await simulate(server, USUAL).then(() => 'It passed', String);
+    expect(failure).toContain(`SIMULATION_SEED=${USUAL.seed} `);
+    expect(failure).toContain(`\n${rule}: `);
+  }
+
+  test("forgets a transfer's key", async () => {
+    await spoilNewPayments('new.idempotency_key = gen_random_uuid()');
+    await expectToBreak('each key has at most one effect');
+  });
+
+  test('dates transfers too early for the hourly limit to see them', async () => {
+    await spoilNewPayments(`new.created_at = new.created_at - interval '1 hour'`);
+    await expectToBreak('no limit is passed');
+  });
+
+  test('credits one minor unit more than the provider collected', async () => {
+    const {move} = Books.prototype;
+    vi.spyOn(Books.prototype, 'move').mockImplementation(function (this: Books, step, movement) {
+      const extra = movement.from.kind === 'clearing' ? 1 : 0;
+      move.call(this, step, {...movement, amountMinor: movement.amountMinor + extra});
+    });
+    await expectToBreak("the provider's books match ours");
+  });
+});
