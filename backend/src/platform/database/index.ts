@@ -1,3 +1,3 @@
-export {columnsOf, prepare} from './prepared';
+export {columnsOf, planByIndex, prepare} from './prepared';
 export type {Tables, UserRow} from './tables';
 export {afterCommit, inTransaction, violatesUnique, type Db, type Tx} from './transaction';
