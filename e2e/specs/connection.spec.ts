@@ -4,8 +4,9 @@ import {checkScreen, expect, openTab, SESSION_KEY, test} from '../harness';
 const isData = (url: URL) => !url.pathname.startsWith('/app/') && url.pathname !== '/health';
 const storedText = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
+/** Takes effect at the next load. Done any sooner, the running app could save over it. */
 function spoilTokens(page: Page, tokens: object) {
-  return page.evaluate(
+  return page.addInitScript(
     ([key, change]) => {
       const session = JSON.parse(localStorage.getItem(key)!);
       localStorage.setItem(
@@ -33,6 +34,7 @@ test('an expired token is renewed once for all the requests of a start', async (
   await spoilTokens(page, {accessToken: 'expired'});
   const refreshes = countRefreshes(page);
   await page.reload();
+  await expect.poll(() => storedText(page)).not.toContain('expired');
   await expectBalance(page);
   expect(refreshes()).toBe(1);
 });
@@ -43,6 +45,7 @@ test('a lost refresh reply does not sign the user out', async ({newUser}) => {
   const refreshes = countRefreshes(page);
   await page.route('**/auth/refresh', route => route.fetch().then(() => route.abort()), {times: 1});
   await page.reload();
+  await expect.poll(refreshes).toBe(2);
   await expect.poll(() => storedText(page)).not.toContain('expired');
   await expect(page.getByText('No chats yet')).toBeVisible();
   expect(refreshes()).toBe(2);
