@@ -154,14 +154,11 @@ export const recipientSchema = z.object({
 });
 export type Recipient = z.infer<typeof recipientSchema>;
 
-const walletUpdateSchema = z.object({
-  transaction: transactionSchema,
-  balance: z
-    .object({currency: z.string(), availableMinor: z.int()})
-    .nullable()
-    .describe('Just after this transaction, if it changed. Events can arrive out of order.'),
-});
-export type WalletUpdate = z.infer<typeof walletUpdateSchema>;
+export interface WalletUpdate {
+  transaction: Transaction;
+  /** Just after this transaction, if it changed. Events can arrive out of order. */
+  balance: {currency: string; availableMinor: number} | null;
+}
 
 export interface WalletEvents {
   'wallet:update': WalletUpdate;

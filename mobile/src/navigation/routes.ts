@@ -6,13 +6,13 @@ import type {
 import type {ComponentType} from 'react';
 
 export type TabName = 'Chats' | 'Feed' | 'Wallet' | 'Business' | 'Assistant';
-export type TabParams = Record<TabName, undefined>;
+type TabParams = Record<TabName, undefined>;
 
 export interface SendParams {
   recipientId?: string;
 }
 
-export interface InvoiceEditorParams {
+interface InvoiceEditorParams {
   invoiceId?: string;
   prefill?: {
     customerName?: string;

@@ -8,7 +8,7 @@ export interface CardedPayment extends PaymentCard {
   recipientId: string | null;
 }
 
-export function toCard({
+function toCard({
   action,
   amountMinor,
   currency,

@@ -8,7 +8,7 @@ import {fundingSettings} from './rails';
 import {JOB} from './requests';
 import {fundingRoutes} from './routes';
 
-export {collectHostedPayment, onHostedPayment, readCollection, type Collection} from './hosted';
+export {collectHostedPayment, onHostedPayment, readCollection} from './hosted';
 export {railOf} from './rails';
 
 export const funding: Feature = {

@@ -65,7 +65,7 @@ export function sellerOf({
   return {name, addressText, contactPhone, taxId, registrationNumber};
 }
 
-export function paymentLinkOf(ctx: Context, linkToken: string): string {
+function paymentLinkOf(ctx: Context, linkToken: string): string {
   return `${ctx.config.publicUrl}/pay/${linkToken}`;
 }
 

@@ -10,7 +10,7 @@ import {SearchBar} from '../filters/SearchBar';
 import {Icon, Text} from '../ui';
 import {borderOf, Field, type FieldProps} from './Field';
 
-export interface Option<Value extends string = string> {
+interface Option<Value extends string = string> {
   value: Value;
   label: string;
 }

@@ -1,7 +1,6 @@
 export {amountTextSchema, amountToInput, readAmount} from './amounts';
 export {FormAmount, FormCountry, FormDate, FormSelect, FormText} from './bound';
 export {CountryPicker} from './CountryPicker';
-export {DateField} from './DateField';
 export {Field} from './Field';
 export {TextField} from './TextField';
 export {useLeaveGuard} from './useLeaveGuard';

@@ -8,7 +8,6 @@ import {FindPeopleScreen} from './presentation/screens/FindPeopleScreen';
 
 export {useChatAddOn, type ChatAddOn, type ChatCardProps} from './presentation/addOns';
 export {onIncomingMessage} from './presentation/ChatSync';
-export {useOpenChat} from './presentation/hooks/useOpenChat';
 
 export const chatFeature: AppFeature = {
   tab: {screen: ChatsScreen, useBadge: useUnreadCount},

@@ -2,7 +2,6 @@ import type {AppFeature} from '@navigation/routes';
 import {AddMoneyScreen} from './presentation/screens/AddMoneyScreen';
 import {WithdrawScreen} from './presentation/screens/WithdrawScreen';
 
-export {destinationText} from './domain/destinations';
 export {DestinationFields, useDestinationForm} from './presentation/components/DestinationFields';
 
 export const fundingFeature: AppFeature = {

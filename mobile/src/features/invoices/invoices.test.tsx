@@ -12,9 +12,14 @@ beforeAll(async () => {
 afterAll(() => sandbox.stop());
 beforeEach(() => phone.reset());
 
-async function launchAsOwner(handle: string): Promise<Account> {
+async function signUpOwner(handle: string): Promise<Account> {
   const owner = await sandbox.signUp(handle);
   await owner.request('POST', '/business', {name: 'Corner Shop', category: 'retail'});
+  return owner;
+}
+
+async function launchAsOwner(handle: string): Promise<Account> {
+  const owner = await signUpOwner(handle);
   await launchApp(owner);
   return owner;
 }
@@ -48,7 +53,7 @@ it('keeps an edit made after the reply to the first save was lost', async () => 
 });
 
 it('shows an invoice, its PDF, its QR code and its payment page on the phone', async () => {
-  const owner = await launchAsOwner('screens');
+  const owner = await signUpOwner('screens');
   const {id} = (await owner.request('POST', '/invoices', {
     ...prefill,
     clientId: newId(),
@@ -56,6 +61,7 @@ it('shows an invoice, its PDF, its QR code and its payment page on the phone', a
     dueDate: '2099-01-31',
   })) as Invoice;
   await owner.request('POST', `/invoices/${id}/send`);
+  await launchApp(owner);
   act(() => navigation().navigate('Invoices'));
   fireEvent.press(await screen.findByTestId('invoice-row'));
   await press('Share PDF');

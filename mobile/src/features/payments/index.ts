@@ -16,7 +16,6 @@ export {LargeFigure} from './presentation/components/LargeFigure';
 export {NewPinEntry} from './presentation/components/NewPinEntry';
 export {OpenPaymentRows, useOpenPaymentCount} from './presentation/components/OpenPayments';
 export {PaymentSheet} from './presentation/components/PaymentSheet';
-export {PinPad} from './presentation/components/PinPad';
 export {PinPrompt, PinSetupSheet, RecoveryCodeSheet} from './presentation/components/PinSheets';
 export {RecoveryCodeView} from './presentation/components/RecoveryCodeView';
 export {ReturnSheet} from './presentation/components/ReturnSheet';

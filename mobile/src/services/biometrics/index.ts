@@ -1,7 +1,7 @@
 import NativeBiometrics from 'react-native-biometrics';
 import type {Biometrics} from './types';
 
-export type {BiometricSensor, SignOutcome} from './types';
+export type {BiometricSensor} from './types';
 
 // Whoever saw the screen-lock code over a shoulder must not be able to pay with it.
 const keystore = new NativeBiometrics({allowDeviceCredentials: false});

@@ -1,6 +1,6 @@
 export type BiometricSensor = 'face' | 'fingerprint' | 'other';
 
-export type SignOutcome =
+type SignOutcome =
   | {status: 'signed'; signature: string}
   | {status: 'cancelled'}
   /** The key is missing, was voided by a new enrolment, or the sensor is locked out. */

@@ -4,7 +4,7 @@ import {newId} from '../ids';
 import {permissions} from '../permissions';
 import {JPEG_QUALITY, LONG_SIDE_PX, MAX_BYTES, type Images, type PickedImage} from './types';
 
-export type {PickedImage, PickOutcome} from './types';
+export type {PickedImage} from './types';
 
 const FOLDER = `${DocumentDirectoryPath}/picked`;
 

@@ -9,7 +9,7 @@ export interface PickedImage {
   height: number;
 }
 
-export type PickOutcome =
+type PickOutcome =
   | {status: 'picked'; images: PickedImage[]}
   | {status: 'cancelled' | 'denied' | 'too_large' | 'unreadable'};
 

@@ -106,7 +106,7 @@ function takeDueDate(text: string, today: string): {terms: Terms; rest: string} 
 }
 
 /** The date that the whole of a folded phrase names, today or later. */
-export function readDueDate(phrase: string, today: string): string | null {
+function readDueDate(phrase: string, today: string): string | null {
   const now = dayFrom(today);
   const text = dateWordsInEnglish(
     phrase.replace(beforeDate, '').replace(/(?: please| svp| tafadhali)?[ .!?]*$/, ''),
