@@ -33,7 +33,20 @@ import type {Sandbox} from './sandbox';
 
 /** Each builds on those before it. An account is erased in the opposite order. */
 export const features: Feature[] = [
-  people, auth, approval, account, wallet, funding, media, chat, calls, business, records, invoices, feed, assistant,
+  people,
+  auth,
+  approval,
+  account,
+  wallet,
+  funding,
+  media,
+  chat,
+  calls,
+  business,
+  records,
+  invoices,
+  feed,
+  assistant,
 ];
 
 export interface AppOptions {
@@ -49,6 +62,8 @@ export interface AppOptions {
   mustExist?: boolean;
   /** Nothing runs by itself: the caller wakes the jobs and steps the sandbox. */
   manual?: boolean;
+  /** A short command, which may run while a server uses the same data. */
+  besideServer?: boolean;
 }
 
 export interface App {
@@ -61,22 +76,39 @@ export interface App {
 }
 
 export async function createApp(options: AppOptions): Promise<App> {
-  const {clock = systemClock, manual = false} = options;
+  const {clock = systemClock, manual = false, besideServer = false} = options;
   const env = Object.fromEntries(Object.entries(options.env).filter(([, value]) => value));
-  checkSettings([platformSettings, ...features.flatMap(({settings}) => settings ?? [])], options.sandbox, env);
+  checkSettings(
+    [platformSettings, ...features.flatMap(({settings}) => settings ?? [])],
+    options.sandbox,
+    env,
+  );
   const config = loadConfig(options.sandbox, options.dataDir, env);
   const log = createLog(config.logLevel);
   const {db, pool} = await openDatabase(config, log, options);
 
-  const sandbox = config.sandbox
-    ? await (await import('./sandbox')).startSandbox({clock, manual, env, dataDir: join(config.dataDir, 'sandbox')})
-    : undefined;
+  let sandbox: Sandbox | undefined;
+  if (config.sandbox) {
+    const {startSandbox} = await import('./sandbox');
+    const dataDir = join(config.dataDir, 'sandbox');
+    sandbox = await startSandbox({clock, manual, besideServer, env, dataDir}).catch(
+      async (error: unknown) => {
+        await db.destroy();
+        throw error;
+      },
+    );
+  }
   config.env = {...env, ...sandbox?.settings};
 
   const background = new Background(log);
   const sockets = new Sockets(clock, pool && new Peers(pool, log));
   const ctx: Context = {
-    config, db, clock, log, sockets, background,
+    config,
+    db,
+    clock,
+    log,
+    sockets,
+    background,
     async eraseAccount(tx, userId) {
       for (const feature of features.toReversed()) await feature.eraseAccount?.(ctx, tx, userId);
     },
@@ -84,9 +116,12 @@ export async function createApp(options: AppOptions): Promise<App> {
 
   const identify: Authenticate = token => authenticate(ctx, token);
   const api = await createApi(ctx, identify);
-  for (const feature of features) await api.register(async scope => feature.routes?.(scope as unknown as Api, ctx));
+  for (const feature of features)
+    await api.register(async scope => feature.routes?.(scope as unknown as Api, ctx));
   if (options.webDir) await serveWebApp(api, options.webDir);
-  sockets.attach(api.server, identify, socket => features.forEach(feature => feature.onSocket?.(socket, ctx)));
+  sockets.attach(api.server, identify, socket =>
+    features.forEach(feature => feature.onSocket?.(socket, ctx)),
+  );
   api.addHook('preClose', async () => sockets.dropAll());
   await api.ready();
 
@@ -97,7 +132,8 @@ export async function createApp(options: AppOptions): Promise<App> {
     async listen(port, host) {
       const address = await api.listen({port, host});
       config.publicUrl ||= address;
-      for (const {name, runDue} of features) if (runDue) background.addJob(name, () => runDue(ctx, clock.now()));
+      for (const {name, runDue} of features)
+        if (runDue) background.addJob(name, () => runDue(ctx, clock.now()));
       background.addJob('upkeep', createUpkeep(ctx, !pool));
       if (!manual) background.startTicker(SECOND / 2);
       return address;

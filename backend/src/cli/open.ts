@@ -27,6 +27,9 @@ export async function usingApp(
 }
 
 /** A mistyped folder or address must not become a new, empty and perfectly sound ledger. */
-export function usingExistingApp(flags: CommonFlags, work: (app: App) => Promise<void>): Promise<void> {
-  return usingApp(flags, work, {mustExist: true, manual: true});
+export function usingExistingApp(
+  flags: CommonFlags,
+  work: (app: App) => Promise<void>,
+): Promise<void> {
+  return usingApp(flags, work, {mustExist: true, manual: true, besideServer: true});
 }

@@ -8,14 +8,20 @@ import {usingExistingApp, usingApp, withCommonFlags, type CommonFlags} from './o
 export function addUpkeepCommands(program: Command): void {
   withCommonFlags(program.command('migrate'))
     .summary("Bring the database's schema up to date")
-    .action((flags: CommonFlags) => usingApp(flags, async () => console.log('The database is up to date.')));
+    .action((flags: CommonFlags) =>
+      usingApp(flags, async () => console.log('The database is up to date.'), {
+        manual: true,
+        besideServer: true,
+      }),
+    );
 
   withCommonFlags(program.command('audit'))
     .summary('Check the ledger; exits with 0 only if it is sound')
     .action((flags: CommonFlags) =>
       usingExistingApp(flags, async ({ctx}) => {
         const {payments, entries, faults} = await auditLedger(ctx.db);
-        for (const {rule, examples} of faults) console.log(`Fault: ${rule}\n  ${examples.join('\n  ')}`);
+        for (const {rule, examples} of faults)
+          console.log(`Fault: ${rule}\n  ${examples.join('\n  ')}`);
         const verdict = faults.length === 0 ? 'sound' : 'NOT sound';
         console.log(`The ledger is ${verdict}: ${payments} payments, ${entries} entries.`);
         if (faults.length > 0) process.exitCode = 1;
@@ -26,7 +32,12 @@ export function addUpkeepCommands(program: Command): void {
     .summary("Show the last 100 of the operator's commands")
     .action((flags: CommonFlags) =>
       usingExistingApp(flags, async ({ctx}) => {
-        const rows = await ctx.db.selectFrom('operatorLog').selectAll().orderBy('id', 'desc').limit(100).execute();
+        const rows = await ctx.db
+          .selectFrom('operatorLog')
+          .selectAll()
+          .orderBy('id', 'desc')
+          .limit(100)
+          .execute();
         for (const row of rows.reverse()) console.log(JSON.stringify(row));
       }),
     );

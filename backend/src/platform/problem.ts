@@ -1,4 +1,9 @@
-import {PROBLEM_STATUS, type ProblemCode, type ProblemDocument, type ProblemFacts} from '@amps/core';
+import {
+  PROBLEM_STATUS,
+  type ProblemCode,
+  type ProblemDocument,
+  type ProblemFacts,
+} from '@amps/core';
 import {ZodError} from 'zod';
 
 /** A refusal that the caller is told about. Anything else that is thrown is our fault. */
@@ -16,7 +21,13 @@ export class Problem extends Error {
 
   toDocument(): ProblemDocument {
     const {code, status, facts} = this;
-    return {...facts, type: `urn:amps:problem:${code}`, title: code.replaceAll('_', ' '), status, code};
+    return {
+      ...facts,
+      type: `urn:amps:problem:${code}`,
+      title: code.replaceAll('_', ' '),
+      status,
+      code,
+    };
   }
 }
 
@@ -32,18 +43,24 @@ export function invalidFields(errors: {field: string; message: string}[]): Probl
 
 // PostgreSQL's classes for a lost connection, a full server and a shutdown, then Node's own.
 const unreachable = /^(08|53|57P|ECONNREFUSED|ECONNRESET|EPIPE)/;
+// The driver gives these no code.
+const cutOff = /^(Connection terminated|Client has encountered a connection error)/;
 
 export function toProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
   if (error instanceof ZodError) {
     return invalidFields(error.issues.map(({path, message}) => ({field: path.join('.'), message})));
   }
-  const {code = '', statusCode = 500, message} = error as Error & {code?: string; statusCode?: number};
+  const {
+    code = '',
+    statusCode = 500,
+    message,
+  } = error as Error & {code?: string; statusCode?: number};
   if (statusCode === 413) return new Problem('too_large', {detail: message});
   if (statusCode === 404) return notFound();
   if (statusCode < 500) return new Problem('invalid_request', {detail: message});
   if (code === '22021' || code === '22P05') {
     return new Problem('invalid_request', {detail: 'Text contains a control character'});
   }
-  return new Problem(unreachable.test(code) ? 'busy' : 'server_error');
+  return new Problem(unreachable.test(code) || cutOff.test(message) ? 'busy' : 'server_error');
 }

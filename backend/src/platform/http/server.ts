@@ -1,6 +1,10 @@
 import {healthSchema} from '@amps/core';
 import Fastify from 'fastify';
-import {serializerCompiler, validatorCompiler, type ZodTypeProvider} from 'fastify-type-provider-zod';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import {sql} from 'kysely';
 import type {Authenticate} from '../caller';
@@ -8,6 +12,7 @@ import {MINUTE} from '../clock';
 import type {Context} from '../context';
 import {notFound} from '../problem';
 import type {Api} from './api';
+import {drainOnClose} from './drain';
 import {sendProblem} from './errors';
 import {guardRoutes} from './guard';
 import {measureRoutes} from './metrics';
@@ -18,10 +23,14 @@ const MAX_BODY_BYTES = 128 * 1024;
 function readJsonBodies(api: Api): void {
   const parse = api.getDefaultJsonParser('error', 'error');
   // Many clients name JSON as the type even when they send no body.
-  api.addContentTypeParser<string>('application/json', {parseAs: 'string'}, (request, body, done) => {
-    if (body === '') done(null, undefined);
-    else void parse(request, body, done);
-  });
+  api.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) => {
+      if (body === '') done(null, undefined);
+      else void parse(request, body, done);
+    },
+  );
 }
 
 function logRequests(api: Api, ctx: Context): void {
@@ -29,7 +38,10 @@ function logRequests(api: Api, ctx: Context): void {
   api.addHook('onResponse', (request, reply, done) => {
     const {method, routeOptions, ip, caller} = request;
     const ms = Math.round(reply.elapsedTime);
-    ctx.log.info({method, route: routeOptions.url, status: reply.statusCode, ms, ip, userId: caller?.userId}, 'request');
+    ctx.log.info(
+      {method, route: routeOptions.url, status: reply.statusCode, ms, ip, userId: caller?.userId},
+      'request',
+    );
     done();
   });
 }
@@ -43,6 +55,8 @@ export async function createApi(ctx: Context, authenticate: Authenticate): Promi
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     // Long enough for a photo on 3G.
     requestTimeout: 5 * MINUTE,
+    // Fastify's own refusal is no problem document, so a request that slips in is served.
+    return503OnClosing: false,
     frameworkErrors: (error, _request, reply) => void sendProblem(ctx, reply, error),
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -51,12 +65,18 @@ export async function createApi(ctx: Context, authenticate: Authenticate): Promi
   api.setErrorHandler((error, _request, reply) => sendProblem(ctx, reply, error));
   api.setNotFoundHandler((_request, reply) => sendProblem(ctx, reply, notFound()));
   readJsonBodies(api);
+  drainOnClose(api);
 
   const setSecurityHeaders = helmet({
-    contentSecurityPolicy: {useDefaults: false, directives: {defaultSrc: ["'none'"], frameAncestors: ["'none'"]}},
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {defaultSrc: ["'none'"], frameAncestors: ["'none'"]},
+    },
     strictTransportSecurity: !sandbox,
   });
-  api.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
+  api.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   guardRoutes(api, ctx, authenticate);
   if (ctx.log.isLevelEnabled('info')) logRequests(api, ctx);
   if (metricsPort) measureRoutes(api, ctx, metricsPort);
@@ -64,7 +84,10 @@ export async function createApi(ctx: Context, authenticate: Authenticate): Promi
 
   api.get(
     '/health',
-    {config: {access: 'public'}, schema: {summary: 'Ready to serve', response: {200: healthSchema}}},
+    {
+      config: {access: 'public'},
+      schema: {summary: 'Ready to serve', response: {200: healthSchema}},
+    },
     async () => {
       await sql`select`.execute(ctx.db);
       return {status: 'ready' as const, sandbox};

@@ -52,6 +52,13 @@ export class Peers {
     return result;
   }
 
+  /** Events were missed. Closing the whole engine would refuse the clients when they reconnect. */
+  private makeClientsCatchUp(): void {
+    for (const {sockets} of this.io?._nsps.values() ?? []) {
+      for (const {conn} of [...sockets.values()]) conn.close();
+    }
+  }
+
   /** Outside the pool, because the adapter never gives back a listener that has died. */
   private async connectListener(): Promise<object> {
     const client = new pg.Client(this.pool.options);
@@ -61,8 +68,9 @@ export class Peers {
       await client.end();
       return new Promise(() => undefined);
     }
-    // Events were missed while it was down. Clients catch up when they reconnect.
-    if (this.listener) this.io?.engine?.close();
+    // While it is deaf, a process must assume that it has peers.
+    client.on('end', () => (this.listeningSince = undefined));
+    if (this.listener) this.makeClientsCatchUp();
     this.listener = client;
     this.listeningSince = performance.now();
     return Object.assign(client, {release: () => undefined});
