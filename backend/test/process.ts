@@ -27,8 +27,8 @@ export function runAmps(args: string[], settings: Settings = {}) {
 }
 
 /** Starts the sandbox in a process of its own, on a free port. */
-export async function serveAmps(dataDir: string, settings: Settings = {}) {
-  const args = ['serve', '--sandbox', '--port', '0', '--data', dataDir];
+export async function serveAmps(dataDir: string, settings: Settings = {}, flags: string[] = []) {
+  const args = ['serve', '--sandbox', '--port', '0', '--data', dataDir, ...flags];
   const {child, output, ended} = spawnAmps(args, settings);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {
