@@ -40,7 +40,9 @@ export class Peers {
   async leave(): Promise<void> {
     this.left = true;
     clearInterval(this.counter);
-    await Promise.all([...(this.io?._nsps.values() ?? [])].map(({adapter}) => adapter.close()));
+    await Promise.all(
+      [...(this.io?._nsps.values() ?? [])].map(async ({adapter}) => adapter.close()),
+    );
     while (this.sending.size > 0) await Promise.allSettled(this.sending);
     this.listener?.removeAllListeners('end');
     await this.listener?.end();
