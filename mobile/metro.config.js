@@ -20,6 +20,8 @@ const config = mergeConfig(getDefaultConfig(__dirname), {
   // `core` and the hoisted packages live above this folder.
   watchFolders: [path.join(__dirname, '..')],
   resolver: {resolveRequest},
+  // Aliases compile to absolute paths, so two checkouts must not share Metro's cache.
+  cacheVersion: __dirname,
 });
 
 module.exports = withNativeWind(config, {
