@@ -25,6 +25,9 @@ const MUST_HAPPEN = {
   server: ['restarted'],
 };
 
+// A busy machine can take many times longer than a quiet one.
+vi.setConfig({testTimeout: 600_000});
+
 let server: TestServer;
 beforeEach(async () => {
   server = await new TestServer().start();

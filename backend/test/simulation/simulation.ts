@@ -8,7 +8,7 @@ import {Orders} from './orders';
 import {World} from './world';
 
 const OPERATIONS_PER_PERSON_IN_A_ROUND = 4;
-const OPERATIONS_BETWEEN_AUDITS = 10_000;
+const OPERATIONS_BETWEEN_AUDITS = 5_000;
 const ROUNDS_BETWEEN_RESTARTS = 7;
 const LONGEST_POLL_WAIT = HOUR / 2;
 const PAUSES = [600, LONGEST_POLL_WAIT, HOUR - 1, HOUR, HOUR];
