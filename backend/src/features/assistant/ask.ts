@@ -11,6 +11,7 @@ import {inTransaction, type Db} from '../../platform/database';
 import {notFound} from '../../platform/problem';
 import {newId} from '../../platform/random';
 import {findBusiness} from '../business';
+import {lockUser} from '../people';
 import {readUsage, requireAllowance, spendAllowance} from './allowance';
 import {answerIntent} from './answer';
 import {findExchange, lastIntent, saveExchange} from './history';
@@ -61,13 +62,7 @@ export async function ask(
   const answer = await answerIntent(ctx, business, intent, setting);
 
   return inTransaction(ctx.db, async tx => {
-    await tx
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', userId)
-      .where('deletedAt', 'is', null)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(notFound);
+    await lockUser(tx, userId);
     const twin = await savedReply(tx);
     if (twin) return twin;
     const left = await spendAllowance(tx, userId, await readUsage(tx, userId, now, timeZone));

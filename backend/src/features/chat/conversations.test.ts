@@ -55,6 +55,10 @@ test('the list runs from the last message, in pages that miss nothing', async ()
   });
   expect(listed.map(({peer}) => peer.id).sort()).toEqual(chats.map(({user}) => user.id).sort());
   expect((await ama.get('/conversations?cursor=nonsense')).body.code).toBe('invalid_request');
+  const yearZero = Buffer.from(JSON.stringify(['0000-01-01T00:00:00Z', ama.id])).toString(
+    'base64url',
+  );
+  expect((await ama.get(`/conversations?cursor=${yearZero}`)).body.code).toBe('invalid_request');
 });
 
 test('deleting for me changes my view alone', async () => {

@@ -14,6 +14,7 @@ import type {Context} from '../../platform/context';
 import {inTransaction} from '../../platform/database';
 import type {Api} from '../../platform/http';
 import {invalidFields, notFound, Problem} from '../../platform/problem';
+import {lockUser} from '../people';
 import {maySee, setAttachments} from './attachments';
 import {readImageFile} from './files';
 import {upload} from './uploads';
@@ -93,13 +94,7 @@ async function receiveFile(request: FastifyRequest): Promise<Buffer> {
 
 function setProfilePhoto(ctx: Context, userId: string, mediaIds: string[]): Promise<ProfilePhoto> {
   return inTransaction(ctx.db, async tx => {
-    await tx
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', userId)
-      .where('deletedAt', 'is', null)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(notFound);
+    await lockUser(tx, userId);
     const [photo] = await setAttachments(tx, {
       ownerId: userId,
       subject: `profile:${userId}`,

@@ -2,6 +2,7 @@ import type {Feature} from '../../platform/feature';
 import {peopleRoutes} from './routes';
 
 export {findAccount} from './find-account';
+export {lockUser} from './lock-user';
 export {searchPeople} from './search';
 export {readPeople, readUser, toPerson, toUser} from './views';
 

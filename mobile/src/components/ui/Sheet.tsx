@@ -2,10 +2,13 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector, GestureHandlerRootView} from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+
+const PULL_TO_CLOSE = 48;
 
 interface SheetProps {
   visible: boolean;
@@ -30,6 +33,11 @@ export function Sheet({
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const dismiss = dismissable ? onClose : () => undefined;
+  const pullDown = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(dismissable)
+    .activeOffsetY(PULL_TO_CLOSE)
+    .onStart(() => dismiss());
   return (
     <Modal
       isVisible={visible}
@@ -46,13 +54,21 @@ export function Sheet({
         <View
           className="w-full max-w-phone shrink self-center rounded-t-hero bg-card"
           style={{paddingBottom: bottom}}>
-          <View className="mt-2 h-1 w-10 self-center rounded-full bg-line" />
-          <View className="min-h-11 flex-row items-center pl-5 pr-2">
-            <Text variant="heading" className="flex-1">
-              {title}
-            </Text>
+          <View>
+            <GestureHandlerRootView style={styles.header}>
+              <GestureDetector gesture={pullDown}>
+                <View collapsable={false}>
+                  <View className="mt-2 h-1 w-10 self-center rounded-full bg-line" />
+                  <View className="min-h-11 justify-center pl-5 pr-14">
+                    <Text variant="heading">{title}</Text>
+                  </View>
+                </View>
+              </GestureDetector>
+            </GestureHandlerRootView>
             {dismissable && (
-              <IconButton icon={X} tone="muted" label={t('close')} onPress={onClose} />
+              <View className="absolute right-2 top-3">
+                <IconButton icon={X} tone="muted" label={t('close')} onPress={onClose} />
+              </View>
             )}
           </View>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.shrink}>
@@ -67,5 +83,6 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   modal: {margin: 0, justifyContent: 'flex-end'},
+  header: {flexGrow: 0},
   shrink: {flexGrow: 0, flexShrink: 1},
 });

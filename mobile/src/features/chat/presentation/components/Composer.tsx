@@ -1,12 +1,12 @@
 import {MESSAGE_MAX_LENGTH} from '@amps/core';
+import {MessageInput} from '@components/form';
 import {IconButton, Text, toast} from '@components/ui';
 import {discardPhoto, usePhotoPicker} from '@features/media';
-import {useColors} from '@theme';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
+import {View} from 'react-native';
 import {useDraft} from '../../data/drafts';
 import {queueMessage} from '../../data/sending';
 
@@ -14,7 +14,6 @@ const MAX_PHOTOS_AT_ONCE = 4;
 
 export function Composer({conversationId}: {conversationId: string}): ReactElement {
   const {t} = useTranslation('chat');
-  const colors = useColors();
   const picker = usePhotoPicker();
   const [text, setText] = useDraft(conversationId);
   const body = text.trim();
@@ -50,18 +49,7 @@ export function Composer({conversationId}: {conversationId: string}): ReactEleme
       )}
       <View className="flex-row items-end gap-2">
         <IconButton icon={ImagePlus} tone="muted" label={t('sendPhoto')} onPress={sendPhotos} />
-        <View className="min-w-0 flex-1 rounded-hero border border-line bg-page px-4">
-          <TextInput
-            aria-label={t('message')}
-            placeholder={t('message')}
-            placeholderTextColor={colors.muted}
-            value={text}
-            onChangeText={typed => setText(() => typed)}
-            multiline
-            maxFontSizeMultiplier={2}
-            className="max-h-32 min-h-11 px-0 py-2.5 font-regular text-base text-ink web:outline-none web:[field-sizing:content]"
-          />
-        </View>
+        <MessageInput label={t('message')} value={text} onChange={typed => setText(() => typed)} />
         <IconButton
           icon={SendHorizontal}
           filled

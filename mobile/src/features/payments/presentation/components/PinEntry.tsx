@@ -71,7 +71,8 @@ export function PinEntry({message, onSubmit, onLeave, children}: PinEntryProps):
             <PinPad
               title={t('pin.enter')}
               message={message}
-              error={error ? errorText(error) : warning}
+              error={error ? errorText(error) : undefined}
+              warning={warning}
               busy={busy}
               onComplete={submit}
             />

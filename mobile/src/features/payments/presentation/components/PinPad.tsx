@@ -6,28 +6,40 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {HiddenInput} from './HiddenInput';
 import {Keypad} from './Keypad';
-
-const PLACES = Array.from({length: PIN_LENGTH}, (_, place) => place);
+import {PinDots} from './PinDots';
 
 interface PinPadProps {
   title: string;
   message?: string;
   error?: string;
+  /** Stands where the error would, while there is none. */
+  warning?: string;
   busy?: boolean;
   onComplete: (pin: string) => void;
 }
 
 /** It keeps no digits once the sixth is in. */
-export function PinPad({title, message, error, busy, onComplete}: PinPadProps): ReactElement {
+export function PinPad({
+  title,
+  message,
+  error,
+  warning,
+  busy,
+  onComplete,
+}: PinPadProps): ReactElement {
   const {t} = useTranslation('payments');
   const colors = useColors();
   const [digits, setDigits] = useState('');
+  const [tries, setTries] = useState(0);
+  const alert = error ?? warning;
 
   function change(text: string): void {
     if (busy) return;
     const next = cleanTyped(text).replace(/\D/g, '');
     setDigits(next.length < PIN_LENGTH ? next : '');
-    if (next.length === PIN_LENGTH) onComplete(next);
+    if (next.length !== PIN_LENGTH) return;
+    setTries(tries + 1);
+    onComplete(next);
   }
 
   return (
@@ -40,16 +52,11 @@ export function PinPad({title, message, error, busy, onComplete}: PinPadProps): 
           {message}
         </Text>
       ) : null}
-      <View className="h-11 flex-row items-center justify-center gap-4">
+      <View className="h-11 flex-row items-center justify-center">
         {busy ? (
           <ActivityIndicator aria-label={t('pin.checking')} color={colors.accent} />
         ) : (
-          PLACES.map(place => (
-            <View
-              key={place}
-              className={`h-4 w-4 rounded-full border-2 ${place < digits.length ? 'border-accent bg-accent' : 'border-muted'}`}
-            />
-          ))
+          <PinDots filled={digits.length} refusedTry={error ? tries : 0} />
         )}
         <HiddenInput
           aria-label={t('pin.entered', {entered: digits.length, length: PIN_LENGTH})}
@@ -59,9 +66,9 @@ export function PinPad({title, message, error, busy, onComplete}: PinPadProps): 
           autoFocus
         />
       </View>
-      {error ? (
+      {alert ? (
         <Text role="alert" variant="label" tone="danger" className="text-center">
-          {error}
+          {alert}
         </Text>
       ) : null}
       <Keypad
