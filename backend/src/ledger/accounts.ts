@@ -15,12 +15,18 @@ export interface LockedAccount {
   entryCount: number;
 }
 
-function ref(kind: AccountKind, currency: string, owner: string, userId: string | null): AccountRef {
+function ref(
+  kind: AccountKind,
+  currency: string,
+  owner: string,
+  userId: string | null,
+): AccountRef {
   return {name: `${owner}/${currency}/${kind}`, kind, userId, currency};
 }
 
 export const account = {
-  available: (userId: string, currency: string): AccountRef => ref('available', currency, userId, userId),
+  available: (userId: string, currency: string): AccountRef =>
+    ref('available', currency, userId, userId),
   /** A user's money that is on its way out. */
   held: (userId: string, currency: string): AccountRef => ref('held', currency, userId, userId),
   /** Below zero by what the provider holds for us. */
@@ -41,9 +47,12 @@ const openMissing = prepare(`
 
 const findNames = prepare<{name: string}>(`select name from accounts where name = any($1::text[])`);
 
+// Locks none unless at least $2 of them exist.
 const lockByName = prepare<LockedAccount>(`
   select id, name, balance_minor, entry_count from accounts
-  where name = any($1::text[]) order by id for no key update`);
+  where name = any($1::text[])
+    and (select count(*) from accounts where name = any($1::text[])) >= $2
+  order by id for no key update`);
 
 /**
  * Opens any missing accounts, then locks them all in id order. Opening comes first because it can
@@ -53,9 +62,12 @@ export async function lockAccounts(tx: Tx, refs: AccountRef[]): Promise<LockedAc
   const missing = new Map(refs.map(each => [each.name, each]));
   const names = [...missing.keys()];
   if (names.length === 0) return [];
+  const locked = await lockByName(tx, names, names.length);
+  if (locked.length > 0) return locked;
   for (const {name} of await findNames(tx, names)) missing.delete(name);
-  if (missing.size > 0) {
-    await openMissing(tx, ...columnsOf([...missing.values()], ['name', 'kind', 'userId', 'currency']));
-  }
-  return lockByName(tx, names);
+  await openMissing(
+    tx,
+    ...columnsOf([...missing.values()], ['name', 'kind', 'userId', 'currency']),
+  );
+  return lockByName(tx, names, 0);
 }

@@ -18,7 +18,9 @@ export function lockPayment(tx: Tx, paymentId: string): Promise<Payment | undefi
     .executeTakeFirst();
 }
 
-export interface PaymentStep extends Partial<Pick<Payment, 'status' | 'providerRef' | 'failureReason' | 'recipientId'>> {
+interface PaymentStep extends Partial<
+  Pick<Payment, 'status' | 'providerRef' | 'failureReason' | 'recipientId'>
+> {
   movements?: Movement[];
 }
 

@@ -48,7 +48,8 @@ const CHECKS: Record<string, string> = {
     where strangers > 0
       or held <> case when sender_id is not null and status = 'pending' then amount else 0 end
       or not case
-        when sender_id is not null and recipient_id is not null then sent + covered = -amount and received = amount
+        when sender_id is not null and recipient_id is not null
+          then status in ('completed', 'reversed') and sent + covered = -amount and received = amount
         when sender_id is not null and status = 'pending' then sent = -amount
         when sender_id is not null and status = 'completed' then sent + covered = -amount
         when sender_id is not null then sent = 0
@@ -67,7 +68,7 @@ const CHECKS: Record<string, string> = {
     select name from unnest(array[
       'entries_append_only', 'entries_balance', 'payments_kept', 'payments_terms_fixed', 'accounts_kept', 'no_overdraft'
     ]) as name
-    where not exists (select from pg_trigger where tgname = name and tgenabled <> 'D')
+    where not exists (select from pg_trigger where tgname = name and tgenabled in ('O', 'A'))
       and not exists (select from pg_constraint where conname = name and contype = 'c')`,
 };
 

@@ -13,11 +13,14 @@ export interface PaymentChange {
 export function changeOf(payment: Payment, books: Books): PaymentChange {
   const parties = [payment.senderId, payment.recipientId]
     .filter(userId => userId !== null)
-    .map(userId => ({userId, availableMinor: books.knownBalanceOf(account.available(userId, payment.currency))}));
+    .map(userId => ({
+      userId,
+      availableMinor: books.knownBalanceOf(account.available(userId, payment.currency)),
+    }));
   return {payment, parties};
 }
 
-export function isBetweenUsers({senderId, recipientId}: Partial<Payment>): boolean {
+function isBetweenUsers({senderId, recipientId}: Partial<Payment>): boolean {
   return Boolean(senderId && recipientId);
 }
 

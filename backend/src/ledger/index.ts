@@ -1,5 +1,5 @@
 export {account} from './accounts';
-export {advancePayment, lockPayment, type PaymentStep} from './advance';
+export {advancePayment, lockPayment} from './advance';
 export {auditLedger} from './audit';
 export {lockWallet, readBalances} from './balances';
 export type {Movement} from './books';
@@ -10,4 +10,4 @@ export type {PaymentOrder, Terms} from './orders';
 export {postPayment} from './post';
 export {cancelKey, refusePayment, submitPayment} from './queue';
 export type {Payment} from './tables';
-export {receiptUrlOf, toTransaction, TYPE_OF_ACTION} from './view';
+export {toTransaction, TYPE_OF_ACTION} from './view';

@@ -25,18 +25,33 @@ function byId<Row extends {id: string}>(rows: Row[]): Map<string, Row> {
 }
 
 /** The one posting path. It locks paying users and then accounts, each in id order. */
-export async function postGroup(ctx: Context, tx: Tx, requests: LedgerRequest[]): Promise<Decision[]> {
+export async function postGroup(
+  ctx: Context,
+  tx: Tx,
+  requests: LedgerRequest[],
+): Promise<Decision[]> {
   const orders = requests.filter(request => request.kind === 'pay').map(({key}) => key);
   const userIds = requests.map(({key}) => key.senderId);
   const payers = byId(await lockPayers(tx, userIds));
+  // Only the holder of a payer's lock can use her keys or her allowance. Reading them before the
+  // accounts are locked keeps a busy recipient's lock short.
+  const usedKeys = await readKeys(
+    tx,
+    userIds,
+    requests.map(({key}) => key.idempotencyKey),
+  );
+  const hourlyUse = await readHourlyUse(tx, [...payers.keys()], ctx.clock.now());
+
   const movements = orders.map(movementOf).filter(movement => movement !== undefined);
   const books = new Books(await lockAccounts(tx, movements.flatMap(accountsOf)));
-
-  // These run after the locks are held, so they see all that the last holder wrote.
+  // After the locks, so that an account's entries are in time order and a closed account is seen.
   const now = ctx.clock.now();
-  const usedKeys = await readKeys(tx, userIds, requests.map(({key}) => key.idempotencyKey));
-  const payees = byId(await findPayees(tx, orders.flatMap(order => order.recipientId ?? [])));
-  const hourlyUse = await readHourlyUse(tx, [...payers.keys()], now);
+  const payees = byId(
+    await findPayees(
+      tx,
+      orders.flatMap(order => order.recipientId ?? []),
+    ),
+  );
 
   const state = {now, limits: ctx.config, books, payers, payees, hourlyUse, usedKeys};
   const {decisions, records, changes} = decideGroup(requests, state);
@@ -49,7 +64,11 @@ export async function postGroup(ctx: Context, tx: Tx, requests: LedgerRequest[])
  * Posts inside the caller's transaction, which has already locked its own rows. A refusal is
  * thrown and so rolled back: it is not final until `refusePayment` has stored it.
  */
-export async function postPayment(ctx: Context, tx: Tx, order: PaymentOrder): Promise<{payment: Payment; isNew: boolean}> {
+export async function postPayment(
+  ctx: Context,
+  tx: Tx,
+  order: PaymentOrder,
+): Promise<{payment: Payment; isNew: boolean}> {
   const [{outcome, isNew}] = (await postGroup(ctx, tx, [{kind: 'pay', key: order}])) as [Decision];
   if (!(outcome instanceof Problem)) return {payment: outcome, isNew};
   throw isNew ? new Problem(outcome.code, {...outcome.facts, final: undefined}) : outcome;

@@ -10,11 +10,14 @@ import type {Payment} from './tables';
 
 const queueOf = perContext(
   ctx =>
-    new BatchQueue<LedgerRequest, Decision>(requests =>
-      inTransaction(ctx.db, async tx => {
-        await planByIndex.execute(tx);
-        return postGroup(ctx, tx, requests);
-      }),
+    new BatchQueue<LedgerRequest, Decision>(
+      requests =>
+        inTransaction(ctx.db, async tx => {
+          await planByIndex.execute(tx);
+          return postGroup(ctx, tx, requests);
+        }),
+      // One group is decided while the other is written. Row locks keep them apart, as they do two processes.
+      {lanes: 2},
     ),
 );
 

@@ -11,7 +11,7 @@ export const TYPE_OF_ACTION: Partial<Record<PaymentAction, TransactionType>> = {
   hosted_payment: 'invoice_payment',
 };
 
-export function receiptUrlOf(ctx: Context, payment: Payment): string {
+function receiptUrlOf(ctx: Context, payment: Payment): string {
   return `${ctx.config.publicUrl}/r/${payment.receiptSecret}/${payment.reference}`;
 }
 
@@ -36,7 +36,8 @@ export function toTransaction(ctx: Context, payment: Payment, viewerId: string):
     idempotencyKey: payment.userId === viewerId ? payment.idempotencyKey : payment.id,
     reference: payment.reference,
     relatedId: payment.relatedId,
-    returnable: direction === 'in' && payment.action === 'transfer' && payment.status === 'completed',
+    returnable:
+      direction === 'in' && payment.action === 'transfer' && payment.status === 'completed',
     receiptUrl: receiptUrlOf(ctx, payment),
     sandbox: ctx.config.sandbox,
     createdAt: payment.createdAt.toISOString(),

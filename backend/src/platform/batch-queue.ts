@@ -14,6 +14,9 @@ interface BatchLimits {
   lanes?: number;
 }
 
+// Each batch has a fixed cost, so a further lane opens only when this many are waiting for it.
+const WORTH_A_LANE = 16;
+
 /**
  * Gathers the requests that arrive while a batch is under way into the next one. None waits on a
  * timer. If a batch throws, its requests are retried singly, so handlers must be idempotent.
@@ -22,6 +25,7 @@ export class BatchQueue<Request, Result> {
   private readonly waiting: Waiting<Request, Result>[] = [];
   private readonly limits: Required<BatchLimits>;
   private busyLanes = 0;
+  private gatheringLanes = 0;
 
   /** `handle` returns one result for each request, in order. */
   constructor(
@@ -35,20 +39,27 @@ export class BatchQueue<Request, Result> {
     if (this.waiting.length >= this.limits.maxWaiting) return Promise.reject(new Problem('busy'));
     return new Promise((resolve, reject) => {
       this.waiting.push({request, resolve, reject});
-      if (this.busyLanes < this.limits.lanes) void this.drain();
+      const isWorthALane = this.waiting.length > this.busyLanes * WORTH_A_LANE;
+      if (isWorthALane && this.busyLanes < this.limits.lanes) void this.drain();
     });
   }
 
   private async drain(): Promise<void> {
     this.busyLanes += 1;
     do {
-      // Requests that arrived in the same turn of the event loop travel together.
-      await nextTurn();
-      
-      const batch = this.waiting.splice(0, this.limits.maxBatch);
+      const batch = await this.gather();
       if (batch.length > 0) await this.settle(batch);
     } while (this.waiting.length > 0);
     this.busyLanes -= 1;
+  }
+
+  /** Requests that arrived in the same turn of the event loop are shared among the free lanes. */
+  private async gather(): Promise<Waiting<Request, Result>[]> {
+    this.gatheringLanes += 1;
+    await nextTurn();
+    const share = Math.ceil(this.waiting.length / this.gatheringLanes);
+    this.gatheringLanes -= 1;
+    return this.waiting.splice(0, Math.min(share, this.limits.maxBatch));
   }
 
   private async settle(batch: Waiting<Request, Result>[]): Promise<void> {

@@ -11,7 +11,7 @@ import {
 } from 'kysely';
 import type {Db} from './transaction';
 
-export interface Session {
+interface Session {
   query(text: string, parameters: unknown[]): Promise<{rows: unknown[]; affected: number}>;
   release(): void;
 }

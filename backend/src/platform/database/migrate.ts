@@ -5,7 +5,7 @@ import {sha256} from '../random';
 import {StartError} from '../settings';
 import type {Db} from './transaction';
 
-export async function migrate(db: Db): Promise<void> {
+async function migrate(db: Db): Promise<void> {
   const steps = Object.entries(migrations).map(([name, text]) => [
     name,
     {up: (tx: Db) => sql.raw(text).execute(tx)},
@@ -34,7 +34,9 @@ async function checkStamp(db: Db, config: Config, pepperCheck: string): Promise<
 /** Brings the schema up to date, unless the database belongs to the other mode. */
 export async function prepareDatabase(db: Db, config: Config, mustExist: boolean): Promise<void> {
   const pepperCheck = sha256(`pepper check ${config.pinPepper}`).slice(0, 8);
-  const {rows} = await sql`select from pg_class where oid = to_regclass('installation')`.execute(db);
+  const {rows} = await sql`select from pg_class where oid = to_regclass('installation')`.execute(
+    db,
+  );
   if (rows.length > 0) await checkStamp(db, config, pepperCheck);
   else if (mustExist) throw new StartError('This database holds no Amps data.');
   await migrate(db);
