@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {expect, it} from 'vitest';
 import {BatchQueue} from './batch-queue';
 
@@ -6,6 +7,7 @@ async function batchesOf(count: number, lanes: number) {
   const queue = new BatchQueue<number, number>(
     async batch => {
       sizes.push(batch.length);
+      await nextTurn();
       return batch.map(each => each * 2);
     },
     {lanes},

@@ -57,7 +57,7 @@ export class BatchQueue<Request, Result> {
   private async gather(): Promise<Waiting<Request, Result>[]> {
     this.gatheringLanes += 1;
     await nextTurn();
-    const share = Math.ceil(this.waiting.length / this.gatheringLanes);
+    const share = Math.max(WORTH_A_LANE, Math.ceil(this.waiting.length / this.gatheringLanes));
     this.gatheringLanes -= 1;
     return this.waiting.splice(0, Math.min(share, this.limits.maxBatch));
   }
