@@ -1,4 +1,11 @@
-import {phoneFromText, SANDBOX_CODE, textToSign, type PaymentTerms, type Tokens, type User} from '@amps/core';
+import {
+  phoneFromText,
+  SANDBOX_CODE,
+  textToSign,
+  type PaymentTerms,
+  type Tokens,
+  type User,
+} from '@amps/core';
 import {generateKeyPairSync, randomInt, randomUUID, sign, type KeyObject} from 'node:crypto';
 import {io, type Socket} from 'socket.io-client';
 
@@ -23,14 +30,24 @@ export class Client {
     public tokens?: Tokens,
   ) {}
 
-  async request(method: string, path: string, body?: unknown, headers: Record<string, string> = {}): Promise<Reply> {
+  async request(
+    method: string,
+    path: string,
+    body?: unknown,
+    headers: Record<string, string> = {},
+  ): Promise<Reply> {
     const reply = await this.requestOnce(method, path, body, headers);
     if (reply.status !== 401 || !(await this.refresh())) return reply;
     return this.requestOnce(method, path, body, headers);
   }
 
   /** Strings and forms are sent as they are, and anything else as JSON. */
-  async requestOnce(method: string, path: string, body?: unknown, headers: Record<string, string> = {}): Promise<Reply> {
+  async requestOnce(
+    method: string,
+    path: string,
+    body?: unknown,
+    headers: Record<string, string> = {},
+  ): Promise<Reply> {
     const isForm = body instanceof FormData || body instanceof URLSearchParams;
     const response = await fetch(new URL(path, this.server.url), {
       method,
@@ -43,10 +60,16 @@ export class Client {
     });
     const text = await response.text();
     const isJson = response.headers.get('content-type')?.includes('json');
-    return {status: response.status, headers: response.headers, text, body: isJson ? JSON.parse(text) : undefined};
+    return {
+      status: response.status,
+      headers: response.headers,
+      text,
+      body: isJson ? JSON.parse(text) : undefined,
+    };
   }
 
-  get = (path: string, headers?: Record<string, string>) => this.request('GET', path, undefined, headers);
+  get = (path: string, headers?: Record<string, string>) =>
+    this.request('GET', path, undefined, headers);
   post = (path: string, body?: unknown) => this.request('POST', path, body);
   put = (path: string, body?: unknown) => this.request('PUT', path, body);
   delete = (path: string, body?: unknown) => this.request('DELETE', path, body);
@@ -60,29 +83,44 @@ export class Client {
 
   async refresh() {
     if (!this.tokens) return false;
-    const reply = await this.requestOnce('POST', '/auth/refresh', {refreshToken: this.tokens.refreshToken});
+    const reply = await this.requestOnce('POST', '/auth/refresh', {
+      refreshToken: this.tokens.refreshToken,
+    });
     if (reply.status === 200) this.tokens = reply.body;
     return reply.status === 200;
   }
 
   async connect(): Promise<TestSocket> {
-    const socket = io(this.server.url, {auth: {token: this.tokens?.accessToken}, transports: ['websocket'], reconnection: false, forceNew: true});
+    const socket = io(this.server.url, {
+      auth: {token: this.tokens?.accessToken},
+      transports: ['websocket'],
+      reconnection: false,
+      forceNew: true,
+    });
     this.server.sockets?.add(socket);
     const events: [string, unknown][] = [];
     socket.onAny((event, payload) => events.push([event, payload]));
-    await new Promise<void>((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
-    const received = (event: string) => events.filter(([name]) => name === event).map(([, payload]) => payload);
+    await new Promise<void>((resolve, reject) =>
+      socket.once('connect', resolve).once('connect_error', reject),
+    );
+    const received = (event: string) =>
+      events.filter(([name]) => name === event).map(([, payload]) => payload);
     return Object.assign(socket, {received});
   }
 
   async enrolDeviceKey() {
     const {publicKey, privateKey} = generateKeyPairSync('rsa', {modulusLength: 2048});
-    await this.ok('POST', '/me/device-key', {publicKey: publicKey.export({type: 'spki', format: 'der'}).toString('base64'), pin: PIN});
+    await this.ok('POST', '/me/device-key', {
+      publicKey: publicKey.export({type: 'spki', format: 'der'}).toString('base64'),
+      pin: PIN,
+    });
     this.device = privateKey;
   }
 
   sign(terms: PaymentTerms) {
-    return {signature: sign('sha256', Buffer.from(textToSign(terms)), this.device!).toString('base64')};
+    return {
+      signature: sign('sha256', Buffer.from(textToSign(terms)), this.device!).toString('base64'),
+    };
   }
 }
 
@@ -96,12 +134,21 @@ export class TestUser extends Client {
 
   async balance(currency = this.profile.defaultCurrency): Promise<number> {
     const {balances} = await this.ok('GET', '/wallet');
-    return balances.find((each: {currency: string}) => each.currency === currency)?.availableMinor ?? 0;
+    return (
+      balances.find((each: {currency: string}) => each.currency === currency)?.availableMinor ?? 0
+    );
   }
 
   send(recipient: {id: string}, amountMinor: number, overrides: object = {}) {
     const currency = this.profile.defaultCurrency;
-    return this.post('/transfers', {recipientId: recipient.id, amountMinor, currency, idempotencyKey: randomUUID(), proof: {pin: PIN}, ...overrides});
+    return this.post('/transfers', {
+      recipientId: recipient.id,
+      amountMinor,
+      currency,
+      idempotencyKey: randomUUID(),
+      proof: {pin: PIN},
+      ...overrides,
+    });
   }
 
   /** The same person on another device, or on another server. */
@@ -129,7 +176,11 @@ export function randomPhone() {
 async function signIn(server: Client['server'], identifier: string, deviceLabel: string) {
   const user = new TestUser(server);
   await user.ok('POST', '/auth/start', {identifier});
-  const {user: profile, ...tokens} = await user.ok('POST', '/auth/verify', {identifier, code: SANDBOX_CODE, deviceLabel});
+  const {user: profile, ...tokens} = await user.ok('POST', '/auth/verify', {
+    identifier,
+    code: SANDBOX_CODE,
+    deviceLabel,
+  });
   return Object.assign(user, {tokens, profile});
 }
 
@@ -137,7 +188,12 @@ export async function signUp(server: Client['server'], options: SignUpOptions = 
   const {identifier = randomPhone(), pin = true, ...profile} = options;
   const user = await signIn(server, identifier, 'First phone');
   const handle = `user_${randomInt(1e12)}`;
-  user.profile = await user.ok('PUT', '/me', {displayName: 'Test User', handle, country: 'NG', ...profile});
+  user.profile = await user.ok('PUT', '/me', {
+    displayName: 'Test User',
+    handle,
+    country: 'NG',
+    ...profile,
+  });
   if (pin) user.recoveryCode = (await user.ok('POST', '/me/pin', {pin: PIN})).recoveryCode;
   return user;
 }

@@ -55,7 +55,7 @@ export function pathOf({path}: Route, id: string) {
     .replace(/\{\w+\}/g, id);
 }
 
-export const DESTINATION = {kind: 'mobile_money', phone: '+2348035551234'};
+const DESTINATION = {kind: 'mobile_money', phone: '+2348035551234'};
 
 /** A well-formed body, by field name. A route with a new required field must add it here. */
 export function bodyOf(route: Route, overrides: Record<string, unknown> = {}) {

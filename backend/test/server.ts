@@ -81,7 +81,9 @@ export class TestServer {
   }
 
   operate(name: string, args: string[] = [], options: CommandInput['options'] = {}) {
-    const command = features.flatMap(({commands = []}) => commands).find(({usage}) => usage.split(' ')[0] === name);
+    const command = features
+      .flatMap(({commands = []}) => commands)
+      .find(({usage}) => usage.split(' ')[0] === name);
     return runOperatorCommand(this.ctx, command!, {args, options, reason: 'A test'});
   }
 

@@ -17,7 +17,7 @@ export const PIN = '482913';
 // A test names the reply's type where that helps, and otherwise just reads it.
 // eslint-disable-next-line @typescript-eslint/no-explicit-any
 type Call = <Reply = any>(path: string, body?: unknown) => Promise<Reply>;
-export type Api = Record<'get' | 'post' | 'put' | 'delete', Call>;
+type Api = Record<'get' | 'post' | 'put' | 'delete', Call>;
 
 export interface AccountOptions {
   name?: string;

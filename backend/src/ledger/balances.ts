@@ -28,9 +28,18 @@ export async function readBalances(db: Db, userId: string): Promise<Balance[]> {
  * Stops money entering or leaving a wallet until the transaction ends, and says what is in it.
  * The lock on the user also stops an account in a new currency from being opened for her.
  */
-export async function lockWallet(tx: Tx, userId: string): Promise<{funded: Balance[]; hasPending: boolean}> {
+export async function lockWallet(
+  tx: Tx,
+  userId: string,
+): Promise<{funded: Balance[]; hasPending: boolean}> {
   await tx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
-  await tx.selectFrom('accounts').select('id').where('userId', '=', userId).orderBy('id').forNoKeyUpdate().execute();
+  await tx
+    .selectFrom('accounts')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
   const pending = await tx
     .selectFrom('payments')
     .select('id')

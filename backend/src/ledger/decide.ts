@@ -37,7 +37,15 @@ function closedKey(key: LedgerRequest['key'], {code, facts}: Problem, now: Date)
   const {senderId: userId, idempotencyKey, action, target, amountMinor, currency} = key as Terms;
   const terms = {action, target, amountMinor, currency};
   const refusal = JSON.stringify({code, facts});
-  return {id: newId(), userId, idempotencyKey, ...terms, status: 'refused', refusal, createdAt: now};
+  return {
+    id: newId(),
+    userId,
+    idempotencyKey,
+    ...terms,
+    status: 'refused',
+    refusal,
+    createdAt: now,
+  };
 }
 
 function newPayment(order: PaymentOrder, {payer, payee, now}: Situation): Payment {
@@ -45,7 +53,8 @@ function newPayment(order: PaymentOrder, {payer, payee, now}: Situation): Paymen
   const outsideName = order.outsideName ?? '';
   const senderName = flow === 'in' ? outsideName : payer.displayName;
   const recipientName =
-    order.recipientName ?? (flow === 'in' ? payer.displayName : (payee?.displayName ?? outsideName));
+    order.recipientName ??
+    (flow === 'in' ? payer.displayName : (payee?.displayName ?? outsideName));
   return {
     id: newId(),
     userId: payer.id,
@@ -78,7 +87,14 @@ function decideOrder(order: PaymentOrder, state: GroupState): KeyRecord {
   const payer = state.payers.get(order.senderId);
   const use = state.hourlyUse.get(order.senderId);
   if (!payer || !use) throw new Error(`There is no user ${order.senderId}`);
-  const situation = {now, limits, books, payer, use, payee: state.payees.get(order.recipientId ?? '')};
+  const situation = {
+    now,
+    limits,
+    books,
+    payer,
+    use,
+    payee: state.payees.get(order.recipientId ?? ''),
+  };
   const movement = movementOf(order);
   const refusal = refusalOf(order, movement, situation);
   if (refusal) return closedKey(order, refusal, now);
@@ -92,7 +108,9 @@ function decideOrder(order: PaymentOrder, state: GroupState): KeyRecord {
 
 /** Decides each request in turn, so that each sees the balances and keys that the last one left. */
 export function decideGroup(requests: LedgerRequest[], state: GroupState): GroupResult {
-  const keys = new Map(state.usedKeys.map(record => [record.userId + record.idempotencyKey, record]));
+  const keys = new Map(
+    state.usedKeys.map(record => [record.userId + record.idempotencyKey, record]),
+  );
   const records: KeyRecord[] = [];
   const changes: PaymentChange[] = [];
 
@@ -105,7 +123,11 @@ export function decideGroup(requests: LedgerRequest[], state: GroupState): Group
     const record =
       request.kind === 'pay'
         ? decideOrder(request.key, state)
-        : closedKey(request.key, request.kind === 'refuse' ? request.problem : new Problem('key_cancelled'), state.now);
+        : closedKey(
+            request.key,
+            request.kind === 'refuse' ? request.problem : new Problem('key_cancelled'),
+            state.now,
+          );
     keys.set(key, record);
     records.push(record);
     if (record.status !== 'refused') changes.push(changeOf(record, state.books));

@@ -29,7 +29,11 @@ const countSince = prepare<HourlyUse & {userId: string}>(`
     from payments where sender_id = user_id.user_id and created_at > $2
   ) as used`);
 
-export async function readHourlyUse(db: Db, userIds: string[], now: Date): Promise<Map<string, HourlyUse>> {
+export async function readHourlyUse(
+  db: Db,
+  userIds: string[],
+  now: Date,
+): Promise<Map<string, HourlyUse>> {
   const rows = await countSince(db, userIds, after(now, -HOUR));
   return new Map(rows.map(row => [row.userId, row]));
 }
@@ -38,14 +42,22 @@ export function amountLimitOf(limits: Limits, currency: string): number {
   return limits.amountLimits[currency] ?? DEFAULT_AMOUNT_LIMIT_MINOR;
 }
 
-export function allowanceOf(limits: Limits, use: HourlyUse, counter: Counter, now: Date): Allowance {
+export function allowanceOf(
+  limits: Limits,
+  use: HourlyUse,
+  counter: Counter,
+  now: Date,
+): Allowance {
   const left = Math.max(0, limits.hourlyLimit - use[counter]);
   const oldest = counter === 'transfers' ? use.oldestTransfers : use.oldestWithdrawals;
   const nextAt = left > 0 ? null : after(oldest ?? now, HOUR).toISOString();
   return {perHour: limits.hourlyLimit, left, nextAt};
 }
 
-export async function readAllowances(ctx: Context, userId: string): Promise<Record<Counter, Allowance>> {
+export async function readAllowances(
+  ctx: Context,
+  userId: string,
+): Promise<Record<Counter, Allowance>> {
   const now = ctx.clock.now();
   const use = (await readHourlyUse(ctx.db, [userId], now)).get(userId) as HourlyUse;
   return {

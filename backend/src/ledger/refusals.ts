@@ -32,7 +32,8 @@ function refuseByLimits(order: PaymentOrder, {limits, use, now}: Situation): Pro
   const {counter} = ACTIONS[order.action];
   if (!counter) return undefined;
   const limitMinor = amountLimitOf(limits, order.currency);
-  if (order.amountMinor > limitMinor) return new Problem('amount_limit', {limitMinor, currency: order.currency});
+  if (order.amountMinor > limitMinor)
+    return new Problem('amount_limit', {limitMinor, currency: order.currency});
   const {nextAt} = allowanceOf(limits, use, counter, now);
   return nextAt ? new Problem('hourly_limit', {retryAt: nextAt}) : undefined;
 }
@@ -40,14 +41,24 @@ function refuseByLimits(order: PaymentOrder, {limits, use, now}: Situation): Pro
 export function refuseMovement(books: Books, movement: Movement): Problem | undefined {
   const {from, to, amountMinor} = movement;
   if (!books.canAfford(movement)) {
-    return new Problem('insufficient_balance', {availableMinor: books.balanceOf(from), currency: from.currency});
+    return new Problem('insufficient_balance', {
+      availableMinor: books.balanceOf(from),
+      currency: from.currency,
+    });
   }
-  return Number.isSafeInteger(books.balanceOf(to) + amountMinor) ? undefined : new Problem('balance_limit');
+  return Number.isSafeInteger(books.balanceOf(to) + amountMinor)
+    ? undefined
+    : new Problem('balance_limit');
 }
 
-export function refusalOf(order: PaymentOrder, movement: Movement | undefined, situation: Situation): Problem | undefined {
+export function refusalOf(
+  order: PaymentOrder,
+  movement: Movement | undefined,
+  situation: Situation,
+): Problem | undefined {
   const {flow, byOperator} = ACTIONS[order.action];
-  if (flow === 'across' && order.recipientId === order.senderId) return new Problem('self_transfer');
+  if (flow === 'across' && order.recipientId === order.senderId)
+    return new Problem('self_transfer');
   if (flow === 'across' && !situation.payee) return new Problem('recipient_not_found');
   return (
     (byOperator ? undefined : refuseSender(situation, flow !== 'in')) ??

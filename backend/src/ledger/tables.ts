@@ -33,7 +33,8 @@ export interface Payment {
 
 /** A key that will never move money. A cancelled key has no terms. */
 export interface ClosedKey
-  extends Pick<Payment, 'id' | 'userId' | 'idempotencyKey' | 'createdAt'>,
+  extends
+    Pick<Payment, 'id' | 'userId' | 'idempotencyKey' | 'createdAt'>,
     Partial<Pick<Payment, 'action' | 'target' | 'amountMinor' | 'currency'>> {
   status: 'refused';
   /** The problem's code and facts, as JSON. */

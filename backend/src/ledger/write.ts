@@ -5,9 +5,25 @@ import type {ClosedKey, KeyRecord, Payment} from './tables';
 type PaymentColumn = keyof Payment | keyof ClosedKey;
 
 const PAYMENT_COLUMNS: PaymentColumn[] = [
-  'id', 'userId', 'idempotencyKey', 'action', 'target', 'amountMinor', 'currency', 'status', 'refusal',
-  'senderId', 'recipientId', 'senderName', 'recipientName', 'senderSearch', 'recipientSearch', 'note',
-  'reference', 'receiptSecret', 'relatedId',
+  'id',
+  'userId',
+  'idempotencyKey',
+  'action',
+  'target',
+  'amountMinor',
+  'currency',
+  'status',
+  'refusal',
+  'senderId',
+  'recipientId',
+  'senderName',
+  'recipientName',
+  'senderSearch',
+  'recipientSearch',
+  'note',
+  'reference',
+  'receiptSecret',
+  'relatedId',
 ];
 
 const writeAll = prepare(`
@@ -34,13 +50,25 @@ const writeAll = prepare(`
   where accounts.id = changed.id`);
 
 /** The only statement that changes a balance. */
-export async function writeBooks(tx: Tx, now: Date, books: Books, records: KeyRecord[]): Promise<void> {
+export async function writeBooks(
+  tx: Tx,
+  now: Date,
+  books: Books,
+  records: KeyRecord[],
+): Promise<void> {
   if (records.length === 0 && books.entries.length === 0) return;
   await writeAll(
     tx,
     now,
     ...columnsOf(records as Record<PaymentColumn, unknown>[], PAYMENT_COLUMNS),
-    ...columnsOf(books.entries, ['accountId', 'position', 'paymentId', 'step', 'amountMinor', 'balanceAfterMinor']),
+    ...columnsOf(books.entries, [
+      'accountId',
+      'position',
+      'paymentId',
+      'step',
+      'amountMinor',
+      'balanceAfterMinor',
+    ]),
     ...columnsOf([...books.changed], ['id', 'balanceMinor', 'entryCount']),
   );
 }

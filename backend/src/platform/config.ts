@@ -60,7 +60,9 @@ const sharedSettings = z.object({
   AMPS_REQUESTS_PER_MINUTE: count.default(6000),
   AMPS_MAX_IN_FLIGHT: count.default(2000),
   AMPS_TRUSTED_PROXIES: list
-    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be addresses or ranges')))
+    .pipe(
+      z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be addresses or ranges')),
+    )
     .default([]),
   AMPS_METRICS_PORT: count.max(65535).optional(),
   AMPS_METRICS_HOST: z.string().default('127.0.0.1'),

@@ -7,7 +7,12 @@ export function createLog(level: string): Logger {
       level,
       // Database and HTTP errors carry rows and headers in their other fields.
       serializers: {
-        err: ({name, message, code, stack}: NodeJS.ErrnoException) => ({name, message, code, stack}),
+        err: ({name, message, code, stack}: NodeJS.ErrnoException) => ({
+          name,
+          message,
+          code,
+          stack,
+        }),
       },
     },
     process.stderr,

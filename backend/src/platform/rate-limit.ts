@@ -18,7 +18,11 @@ export interface RateLimit {
 }
 
 /** Counts one use across all processes, and throws `rate_limited` past the limit. */
-export async function spendRateLimit(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
+export async function spendRateLimit(
+  ctx: Context,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
   const now = ctx.clock.now();
   const fresh = {used: 1, resetsAt: after(now, limit.windowMs)};
   const expired = sql`rate_limits.resets_at <= ${now}`;

@@ -61,7 +61,10 @@ const callSignalSchema = z.object({
 });
 export type CallSignal = z.infer<typeof callSignalSchema>;
 
-export function laterSignal(first: CallSignal | null, second: CallSignal | null): CallSignal | null {
+export function laterSignal(
+  first: CallSignal | null,
+  second: CallSignal | null,
+): CallSignal | null {
   return (second?.revision ?? 0) > (first?.revision ?? 0) ? second : first;
 }
 

@@ -6,5 +6,10 @@ import type {InvoicesEvents} from './invoices';
 import type {WalletEvents} from './wallet';
 
 /** Each socket event that the server sends, with its payload. */
-export type ServerEvents = ApprovalEvents & CallsEvents & ChatEvents & FeedEvents & InvoicesEvents & WalletEvents;
+export type ServerEvents = ApprovalEvents &
+  CallsEvents &
+  ChatEvents &
+  FeedEvents &
+  InvoicesEvents &
+  WalletEvents;
 export type ServerEventName = keyof ServerEvents;

@@ -80,7 +80,8 @@ test('a denied microphone is explained, and rings nobody', async ({newUser}) => 
   await openChat(ama, kofi);
   // This Chromium is started to grant every prompt.
   await ama.page.evaluate(() => {
-    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('', 'NotAllowedError'));
   });
   await button(ama.page, 'Call').click();
   await expect(shown(ama.page, 'Amps needs the microphone')).toBeVisible();

@@ -6,7 +6,8 @@ import {expect, type SignedInUser} from '../../harness';
 type Watched = Window & {connections?: RTCPeerConnection[]};
 
 export const button = (page: Page, name: string) => page.getByRole('button', {name, exact: true});
-export const shown = (page: Page, text: string) => page.getByText(text, {exact: true}).filter({visible: true});
+export const shown = (page: Page, text: string) =>
+  page.getByText(text, {exact: true}).filter({visible: true});
 
 /** Lets the test read the statistics of the room page's real connections. */
 function watchConnections(): void {
@@ -27,7 +28,12 @@ export async function openChat(caller: SignedInUser, callee: SignedInUser): Prom
     transports: ['websocket'],
     forceNew: true,
   });
-  await socket.emitWithAck('message:send', {clientId: randomUUID(), conversationId: id, kind: 'text', body: 'Call me'});
+  await socket.emitWithAck('message:send', {
+    clientId: randomUUID(),
+    conversationId: id,
+    kind: 'text',
+    body: 'Call me',
+  });
   socket.close();
   await caller.page.getByRole('button', {name: new RegExp(callee.name)}).click();
 }
@@ -36,7 +42,8 @@ export async function connect(caller: SignedInUser, callee: SignedInUser): Promi
   await openChat(caller, callee);
   await button(caller.page, 'Call').click();
   await button(callee.page, 'Answer').click();
-  for (const {page} of [caller, callee]) await expect(shown(page, 'Connected')).toBeVisible({timeout: 45_000});
+  for (const {page} of [caller, callee])
+    await expect(shown(page, 'Connected')).toBeVisible({timeout: 45_000});
 }
 
 export async function media(page: Page) {
@@ -45,13 +52,17 @@ export async function media(page: Page) {
     const connection = (window as Watched).connections!.at(-1)!;
     const report = await connection.getStats();
     const stats = [...report.values()];
-    const incoming = (kind: string) => stats.find(each => each.type === 'inbound-rtp' && each.kind === kind);
+    const incoming = (kind: string) =>
+      stats.find(each => each.type === 'inbound-rtp' && each.kind === kind);
     const pair = report.get(stats.find(each => each.type === 'transport')?.selectedCandidatePairId);
     return {
       soundHeard: (incoming('audio')?.totalAudioEnergy ?? 0) as number,
       framesSeen: (incoming('video')?.framesDecoded ?? 0) as number,
       playing: !document.querySelector('audio')!.paused,
-      sending: connection.getSenders().filter(({track}) => track?.enabled).map(({track}) => track!.kind),
+      sending: connection
+        .getSenders()
+        .filter(({track}) => track?.enabled)
+        .map(({track}) => track!.kind),
       route: report.get(pair?.localCandidateId)?.candidateType as string,
     };
   });

@@ -1,5 +1,13 @@
 import type {Proof, Transaction} from '@amps/core';
-import {findKey, outcomeOf, paymentOrThrow, refusePayment, toTransaction, type Payment, type Terms} from '../../ledger';
+import {
+  findKey,
+  outcomeOf,
+  paymentOrThrow,
+  refusePayment,
+  toTransaction,
+  type Payment,
+  type Terms,
+} from '../../ledger';
 import type {Caller} from '../../platform/caller';
 import type {Context} from '../../platform/context';
 import {Problem} from '../../platform/problem';
@@ -11,16 +19,31 @@ async function earlierPayment(ctx: Context, terms: Terms): Promise<Payment | und
   return record && paymentOrThrow(outcomeOf(record, terms));
 }
 
-function checkProof(ctx: Context, caller: Caller, terms: Terms, proof: Proof | null): Promise<void> {
+function checkProof(
+  ctx: Context,
+  caller: Caller,
+  terms: Terms,
+  proof: Proof | null,
+): Promise<void> {
   if (!proof) return checkNotLocked(ctx, caller);
-  return 'pin' in proof ? checkPin(ctx, caller, proof.pin) : checkSignature(ctx, caller, terms, proof.signature);
+  return 'pin' in proof
+    ? checkPin(ctx, caller, proof.pin)
+    : checkSignature(ctx, caller, terms, proof.signature);
 }
 
 function shouldCloseKey(error: unknown): error is Problem {
-  return error instanceof Problem && !error.facts.final && error.status < 500 && error.status !== 429;
+  return (
+    error instanceof Problem && !error.facts.final && error.status < 500 && error.status !== 429
+  );
 }
 
-async function approveAndPay(ctx: Context, caller: Caller, terms: Terms, proof: Proof | null, pay: () => Promise<Payment>): Promise<Payment> {
+async function approveAndPay(
+  ctx: Context,
+  caller: Caller,
+  terms: Terms,
+  proof: Proof | null,
+  pay: () => Promise<Payment>,
+): Promise<Payment> {
   // A replay must not spend a PIN try. Other proofs cost nothing, so the ledger's look-up will do.
   const replayed = proof && 'pin' in proof && (await earlierPayment(ctx, terms));
   if (replayed) return replayed;
@@ -44,6 +67,12 @@ async function approveAndPay(ctx: Context, caller: Caller, terms: Terms, proof: 
  * checked and `pay` runs, and any refusal that it throws becomes final for the key. A top-up has
  * no proof, but a lockout stops it too.
  */
-export async function withApproval(ctx: Context, caller: Caller, terms: Terms, proof: Proof | null, pay: () => Promise<Payment>): Promise<Transaction> {
+export async function withApproval(
+  ctx: Context,
+  caller: Caller,
+  terms: Terms,
+  proof: Proof | null,
+  pay: () => Promise<Payment>,
+): Promise<Transaction> {
   return toTransaction(ctx, await approveAndPay(ctx, caller, terms, proof, pay), caller.userId);
 }

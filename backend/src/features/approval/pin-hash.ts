@@ -5,7 +5,7 @@ import type {Context} from '../../platform/context';
 import {Problem} from '../../platform/problem';
 
 /** OWASP's parameters for argon2id, which is the library's default variant. */
-export const PIN_HASH_COST = {memoryCost: 19_456, timeCost: 2, parallelism: 1};
+const PIN_HASH_COST = {memoryCost: 19_456, timeCost: 2, parallelism: 1};
 
 const MAX_WAITING = 512;
 // Hashes share libuv's pool with file reads and name look-ups, so one thread is left free.

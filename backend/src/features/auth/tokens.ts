@@ -27,7 +27,11 @@ export function issueTokens(ctx: Context, sessionId: string, generation: number)
   };
 }
 
-export function readToken<Use extends keyof Claims>(ctx: Context, use: Use, token: string): Claims[Use] {
+export function readToken<Use extends keyof Claims>(
+  ctx: Context,
+  use: Use,
+  token: string,
+): Claims[Use] {
   let claims: Claims[Use] & {use: string};
   try {
     claims = codecOf(ctx).verify(token);

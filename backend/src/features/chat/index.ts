@@ -5,7 +5,7 @@ import {eraseChats} from './changes';
 import {chatEvents, chatRoutes} from './routes';
 
 export {announceMessages, postServerMessage} from './append';
-export {conversationIdOf, requireContact, requirePeer} from './pairs';
+export {requireContact, requirePeer} from './pairs';
 
 export const chat: Feature = {
   name: 'chat',

@@ -4,7 +4,7 @@ import {peopleRoutes} from './routes';
 export {findAccount} from './find-account';
 export {lockUser} from './lock-user';
 export {searchPeople} from './search';
-export {readPeople, readUser, toPerson, toUser} from './views';
+export {readPeople, readUser, toUser} from './views';
 
 export const people: Feature = {
   name: 'people',

@@ -17,7 +17,9 @@ export async function searchPeople(ctx: Context, userId: string, text: string): 
     .selectFrom('users')
     .selectAll()
     .where(({and, eb}) =>
-      phone ? eb('phone', '=', phone) : and([eb('handle', '>=', handle), eb('handle', '<', `${handle}~`)]),
+      phone
+        ? eb('phone', '=', phone)
+        : and([eb('handle', '>=', handle), eb('handle', '<', `${handle}~`)]),
     )
     .where('handle', 'is not', null)
     .where('deletedAt', 'is', null)

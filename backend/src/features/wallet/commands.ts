@@ -10,7 +10,8 @@ import {undoTransfer} from './undo';
 async function requirePayment(ctx: Context, typed = ''): Promise<Payment> {
   const reference = readReference(typed);
   const payment = await findByReference(ctx.db, reference);
-  if (!payment) throw new Problem('not_found', {detail: `No payment has the reference ${reference}`});
+  if (!payment)
+    throw new Problem('not_found', {detail: `No payment has the reference ${reference}`});
   return payment;
 }
 
@@ -18,7 +19,10 @@ const lookUp: OperatorCommand = {
   usage: 'payment <reference>',
   summary: 'Look up a payment and its ledger entries',
   async run(ctx, {args}) {
-    const {receiptSecret, senderSearch, recipientSearch, ...payment} = await requirePayment(ctx, args[0]);
+    const {receiptSecret, senderSearch, recipientSearch, ...payment} = await requirePayment(
+      ctx,
+      args[0],
+    );
     const entries = await ctx.db
       .selectFrom('entries')
       .innerJoin('accounts', 'accounts.id', 'accountId')
@@ -37,7 +41,10 @@ const reverse: OperatorCommand = {
   summary: 'Send a transfer back to its sender',
   options: [['--cover-shortfall', 'If the recipient has spent it, pay the rest as a loss']],
   async run(ctx, {args, options}) {
-    const {id, userId, recipientId, amountMinor, currency, reference} = await requirePayment(ctx, args[0]);
+    const {id, userId, recipientId, amountMinor, currency, reference} = await requirePayment(
+      ctx,
+      args[0],
+    );
     const reversal = await undoTransfer(ctx, {
       action: 'reversal',
       senderId: recipientId ?? userId,
@@ -49,7 +56,9 @@ const reverse: OperatorCommand = {
     }).catch((error: unknown) => {
       if (!(error instanceof Problem) || error.code !== 'insufficient_balance') throw error;
       const left = amountToText(error.facts.availableMinor ?? 0, currency, 'en');
-      throw new Problem(error.code, {detail: `The recipient has only ${left}. --cover-shortfall pays the rest as a loss.`});
+      throw new Problem(error.code, {
+        detail: `The recipient has only ${left}. --cover-shortfall pays the rest as a loss.`,
+      });
     });
     return {report: `Reversed ${reference} by ${reversal.reference}.`};
   },

@@ -1,4 +1,11 @@
-import {countryOf, missingReceiptHtml, publicReceiptHtml, referenceFromText, type Language, type ReceiptCheck} from '@amps/core';
+import {
+  countryOf,
+  missingReceiptHtml,
+  publicReceiptHtml,
+  referenceFromText,
+  type Language,
+  type ReceiptCheck,
+} from '@amps/core';
 import {toTransaction, type Payment} from '../../ledger';
 import {formatInZone} from '../../platform/calendar';
 import type {Context} from '../../platform/context';
@@ -11,15 +18,25 @@ import {findOwnPayment} from './history';
 export function readReference(text: string): string {
   const reference = referenceFromText(text);
   if (reference) return reference;
-  throw invalidFields([{field: 'reference', message: 'must be 12 letters and digits, as in 7K3M-9QXD-2F4A'}]);
+  throw invalidFields([
+    {field: 'reference', message: 'must be 12 letters and digits, as in 7K3M-9QXD-2F4A'},
+  ]);
 }
 
 export function findByReference(db: Db, reference: string): Promise<Payment | undefined> {
-  return db.selectFrom('payments').selectAll().where('reference', '=', reference).executeTakeFirst();
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .where('reference', '=', reference)
+    .executeTakeFirst();
 }
 
 /** Someone else's payment and one that never was get the same verdict. */
-export async function checkReceipt(ctx: Context, userId: string, typed: string): Promise<ReceiptCheck> {
+export async function checkReceipt(
+  ctx: Context,
+  userId: string,
+  typed: string,
+): Promise<ReceiptCheck> {
   const payment = await findOwnPayment(ctx.db, userId, 'reference', readReference(typed));
   if (!payment) return {verdict: 'not_yours', transaction: null};
   const transaction = toTransaction(ctx, payment, userId);
@@ -27,7 +44,11 @@ export async function checkReceipt(ctx: Context, userId: string, typed: string):
   return {verdict: payment.status === 'completed' ? 'received' : payment.status, transaction};
 }
 
-export async function receiptPage(ctx: Context, link: {secret: string; reference: string}, language: Language): Promise<{status: number; html: string}> {
+export async function receiptPage(
+  ctx: Context,
+  link: {secret: string; reference: string},
+  language: Language,
+): Promise<{status: number; html: string}> {
   const payment = await findByReference(ctx.db, referenceFromText(link.reference) ?? '');
   // Comparing hashes keeps the time taken from telling how much of a guess was right.
   if (!payment || sha256(payment.receiptSecret) !== sha256(link.secret.toUpperCase())) {

@@ -20,13 +20,20 @@ export async function recentRecipients(ctx: Context, userId: string): Promise<Pe
     .orderBy('id', 'desc')
     .limit(TRANSFERS_LOOKED_AT)
     .execute();
-  const ids = [...new Set(transfers.flatMap(({recipientId}) => recipientId ?? []))].slice(0, MAX_RECENT);
+  const ids = [...new Set(transfers.flatMap(({recipientId}) => recipientId ?? []))].slice(
+    0,
+    MAX_RECENT,
+  );
   const people = await readPeople(ctx.db, ids);
   return ids.flatMap(id => people.get(id) ?? []).filter(person => !person.deleted);
 }
 
 /** What the confirmation sheet warns of. */
-export async function describeRecipient(ctx: Context, userId: string, recipientId: string): Promise<Recipient> {
+export async function describeRecipient(
+  ctx: Context,
+  userId: string,
+  recipientId: string,
+): Promise<Recipient> {
   const person = (await readPeople(ctx.db, [recipientId])).get(recipientId);
   if (!person || person.deleted) throw new Problem('recipient_not_found');
   const sent = ctx.db
@@ -39,7 +46,10 @@ export async function describeRecipient(ctx: Context, userId: string, recipientI
     .orderBy('createdAt', 'desc');
   const [last, recent] = await Promise.all([
     sent.limit(1).executeTakeFirst(),
-    sent.where('createdAt', '>', after(ctx.clock.now(), -REPEAT_WINDOW)).limit(TRANSFERS_LOOKED_AT).execute(),
+    sent
+      .where('createdAt', '>', after(ctx.clock.now(), -REPEAT_WINDOW))
+      .limit(TRANSFERS_LOOKED_AT)
+      .execute(),
   ]);
   return {
     person,

@@ -1,8 +1,21 @@
 import type {Language} from '@amps/core';
 
-export const STATEMENT_WORDS: Record<Language, {columns: string[]; opening: string; closing: string}> = {
+export const STATEMENT_WORDS: Record<
+  Language,
+  {columns: string[]; opening: string; closing: string}
+> = {
   en: {
-    columns: ['Time', 'Reference', 'Type', 'Name', 'Note', 'Status', 'Currency', 'Amount', 'Balance'],
+    columns: [
+      'Time',
+      'Reference',
+      'Type',
+      'Name',
+      'Note',
+      'Status',
+      'Currency',
+      'Amount',
+      'Balance',
+    ],
     opening: 'Opening balance',
     closing: 'Closing balance',
   },
@@ -12,7 +25,17 @@ export const STATEMENT_WORDS: Record<Language, {columns: string[]; opening: stri
     closing: 'Solde final',
   },
   sw: {
-    columns: ['Wakati', 'Kumbukumbu', 'Aina', 'Jina', 'Maelezo', 'Hali', 'Sarafu', 'Kiasi', 'Salio'],
+    columns: [
+      'Wakati',
+      'Kumbukumbu',
+      'Aina',
+      'Jina',
+      'Maelezo',
+      'Hali',
+      'Sarafu',
+      'Kiasi',
+      'Salio',
+    ],
     opening: 'Salio la mwanzo',
     closing: 'Salio la mwisho',
   },

@@ -10,7 +10,10 @@ import {STATEMENT_WORDS} from './statement-words';
 
 const ROWS_PER_READ = 500;
 
-interface Line extends Pick<Payment, 'reference' | 'action' | 'note' | 'status' | 'senderId' | 'senderName' | 'recipientName'> {
+interface Line extends Pick<
+  Payment,
+  'reference' | 'action' | 'note' | 'status' | 'senderId' | 'senderName' | 'recipientName'
+> {
   amountMinor: number;
   balanceAfterMinor: number;
   createdAt: Date;
@@ -25,35 +28,67 @@ const readLines = prepare<Line>(`
   where account_id = $1 and position > $2 and position <= $3 order by position`);
 
 /** Where the account stood just before an instant, or stands now. */
-async function standingAt(db: Db, accountId: number, instant?: Date): Promise<{position: number; balanceAfterMinor: number}> {
-  let query = db.selectFrom('entries').select(['position', 'balanceAfterMinor']).where('accountId', '=', accountId);
+async function standingAt(
+  db: Db,
+  accountId: number,
+  instant?: Date,
+): Promise<{position: number; balanceAfterMinor: number}> {
+  let query = db
+    .selectFrom('entries')
+    .select(['position', 'balanceAfterMinor'])
+    .where('accountId', '=', accountId);
   if (instant) query = query.where('createdAt', '<', instant);
-  return (await query.orderBy('position', 'desc').limit(1).executeTakeFirst()) ?? {position: 0, balanceAfterMinor: 0};
+  return (
+    (await query.orderBy('position', 'desc').limit(1).executeTakeFirst()) ?? {
+      position: 0,
+      balanceAfterMinor: 0,
+    }
+  );
 }
 
 /** One currency's entries. They never change, so reading in pages still gives one true picture. */
-export async function openStatement(ctx: Context, userId: string, query: StatementQuery): Promise<{fileName: string; rows: AsyncIterable<CsvCell[]>}> {
+export async function openStatement(
+  ctx: Context,
+  userId: string,
+  query: StatementQuery,
+): Promise<{fileName: string; rows: AsyncIterable<CsvCell[]>}> {
   const {db} = ctx;
   const user = await readUser(db, userId);
   const {timeZone} = countryOf(user.country);
   const currency = query.currency ?? user.defaultCurrency;
   const {start, end} = periodOf(query, timeZone);
   const {name} = account.available(userId, currency);
-  const {id = 0} = (await db.selectFrom('accounts').select('id').where('name', '=', name).executeTakeFirst()) ?? {};
+  const {id = 0} =
+    (await db.selectFrom('accounts').select('id').where('name', '=', name).executeTakeFirst()) ??
+    {};
   const opening = await standingAt(db, id, start ?? new Date(0));
   const closing = await standingAt(db, id, end);
 
   const words = STATEMENT_WORDS[user.language];
   const {actions, statuses} = RECEIPT_WORDS[user.language];
   const money = (minor: number): CsvCell => ({decimal: amountToDecimal(minor, currency)});
-  const balanceRow = (label: string, date: string | undefined, minor: number): CsvCell[] => 
-    [date ?? null, null, label, null, null, null, currency, null, money(minor)];
+  const balanceRow = (label: string, date: string | undefined, minor: number): CsvCell[] => [
+    date ?? null,
+    null,
+    label,
+    null,
+    null,
+    null,
+    currency,
+    null,
+    money(minor),
+  ];
 
   async function* rows(): AsyncGenerator<CsvCell[]> {
     yield words.columns;
     yield balanceRow(words.opening, query.from, opening.balanceAfterMinor);
     for (let done = opening.position; done < closing.position; done += ROWS_PER_READ) {
-      for (const line of await readLines(db, id, done, Math.min(done + ROWS_PER_READ, closing.position))) {
+      for (const line of await readLines(
+        db,
+        id,
+        done,
+        Math.min(done + ROWS_PER_READ, closing.position),
+      )) {
         yield [
           formatInZone(line.createdAt, timeZone, 'YYYY-MM-DD HH:mm:ss'),
           line.reference,

@@ -21,7 +21,9 @@ export function createPool(url: string, size: number, log: Logger): pg.Pool {
   });
   // Without these listeners, a database restart would end the process.
   pool.on('error', () => undefined);
-  pool.on('connect', client => client.on('error', err => log.warn({err}, 'database connection lost')));
+  pool.on('connect', client =>
+    client.on('error', err => log.warn({err}, 'database connection lost')),
+  );
   return pool;
 }
 

@@ -10,7 +10,10 @@ const ATTEMPTS = 3;
 const commitListeners = new WeakMap<Tx, (() => void)[]>();
 
 /** `work` runs again if PostgreSQL picks it to break a deadlock, so it touches only `tx`. */
-export async function inTransaction<Result>(db: Db, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+export async function inTransaction<Result>(
+  db: Db,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
   for (let attempt = 1; ; attempt += 1) {
     const listeners: (() => void)[] = [];
     try {

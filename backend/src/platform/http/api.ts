@@ -1,4 +1,9 @@
-import type {FastifyInstance, RawReplyDefaultExpression, RawRequestDefaultExpression, RawServerDefault} from 'fastify';
+import type {
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import type {Logger} from 'pino';
 import type {Caller} from '../caller';

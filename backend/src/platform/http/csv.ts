@@ -5,7 +5,11 @@ import {pipeline, Readable} from 'node:stream';
 /** Text never runs as a formula. A `{decimal}` stays a number, even with a minus sign. */
 export type CsvCell = string | null | {decimal: string};
 
-export function sendCsv(reply: FastifyReply, fileName: string, rows: AsyncIterable<CsvCell[]>): FastifyReply {
+export function sendCsv(
+  reply: FastifyReply,
+  fileName: string,
+  rows: AsyncIterable<CsvCell[]>,
+): FastifyReply {
   const csv = stringify({
     bom: true,
     record_delimiter: 'windows',

@@ -17,7 +17,8 @@ function problemOf(error: unknown): Problem {
 export function sendProblem(ctx: Context, reply: FastifyReply, error: unknown): FastifyReply {
   const problem = problemOf(error);
   const {code, status, facts} = problem;
-  if (code === 'server_error') ctx.log.error({err: error, route: reply.request.routeOptions.url}, 'request failed');
+  if (code === 'server_error')
+    ctx.log.error({err: error, route: reply.request.routeOptions.url}, 'request failed');
   if (status === 429 || status === 503) {
     const wait = facts.retryAt ? Date.parse(facts.retryAt) - ctx.clock.now().getTime() : 0;
     reply.header('retry-after', Math.max(1, Math.ceil(wait / SECOND)));

@@ -19,7 +19,8 @@ function createThrottle(ctx: Context): (subject: string, max: number) => void {
       windows.set(subject, window);
     }
     window.used += 1;
-    if (window.used > max) throw new Problem('rate_limited', {retryAt: window.resetsAt.toISOString()});
+    if (window.used > max)
+      throw new Problem('rate_limited', {retryAt: window.resetsAt.toISOString()});
   };
 }
 
@@ -45,6 +46,7 @@ export function guardRoutes(api: Api, ctx: Context, authenticate: Authenticate):
     if (!token) throw new Problem('unauthorized');
     request.caller = await authenticate(token);
     throttle(request.caller.userId, requestsPerMinute);
-    if (!request.caller.hasProfile && access !== 'before-profile') throw new Problem('profile_required');
+    if (!request.caller.hasProfile && access !== 'before-profile')
+      throw new Problem('profile_required');
   });
 }

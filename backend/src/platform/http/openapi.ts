@@ -23,9 +23,15 @@ export async function describeRoutes(api: Api): Promise<void> {
     transform(input) {
       const {schema, url} = jsonSchemaTransform(input);
       const security = input.route.config?.access === 'public' ? [] : [{bearer: []}];
-      const response = {200: {description: 'Done'}, ...(schema?.response as object), default: problemResponse};
+      const response = {
+        200: {description: 'Done'},
+        ...(schema?.response as object),
+        default: problemResponse,
+      };
       return {url, schema: {...schema, security, response}};
     },
   });
-  api.get('/openapi.json', {config: {access: 'public'}, schema: {summary: 'This document'}}, () => api.swagger());
+  api.get('/openapi.json', {config: {access: 'public'}, schema: {summary: 'This document'}}, () =>
+    api.swagger(),
+  );
 }

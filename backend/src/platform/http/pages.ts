@@ -10,7 +10,11 @@ export function languageOfBrowser(request: FastifyRequest): Language {
 }
 
 /** A page whose address is its secret: never indexed, and with no scripts unless `policy` says so. */
-export function sendPage(reply: FastifyReply, html: string, policy: string = NO_SCRIPTS): FastifyReply {
+export function sendPage(
+  reply: FastifyReply,
+  html: string,
+  policy: string = NO_SCRIPTS,
+): FastifyReply {
   return reply
     .type('text/html; charset=utf-8')
     .header('content-security-policy', policy)

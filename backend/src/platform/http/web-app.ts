@@ -26,7 +26,13 @@ export async function serveWebApp(api: Api, folder: string): Promise<void> {
       reply.header('cache-control', named ? 'public, max-age=31536000, immutable' : 'no-cache');
       reply.header('content-security-policy', POLICY);
     });
-    await scope.register(fastifyStatic, {root: folder, prefix: '/app', redirect: true, preCompressed: true, cacheControl: false});
+    await scope.register(fastifyStatic, {
+      root: folder,
+      prefix: '/app',
+      redirect: true,
+      preCompressed: true,
+      cacheControl: false,
+    });
     scope.get('/', (_request, reply) => reply.redirect('/app/'));
   });
 }

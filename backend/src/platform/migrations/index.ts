@@ -11,5 +11,14 @@ import {assistant} from './10-assistant';
 
 /** Run in order of name. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
-  '01-platform': platform, '02-ledger': ledger, '03-sign-in': signIn,  '04-funding': funding, '05-media': media, '06-chat': chat, '07-calls': calls, '08-business': business, '09-feed': feed, '10-assistant': assistant,
+  '01-platform': platform,
+  '02-ledger': ledger,
+  '03-sign-in': signIn,
+  '04-funding': funding,
+  '05-media': media,
+  '06-chat': chat,
+  '07-calls': calls,
+  '08-business': business,
+  '09-feed': feed,
+  '10-assistant': assistant,
 };

@@ -33,10 +33,16 @@ export class Sockets {
     private readonly peers?: Peers,
   ) {
     peers?.join(this.io);
-    this.io.on('deliveries', (deliveries: Delivery[]) => deliveries.forEach(each => this.deliverHere(each)));
+    this.io.on('deliveries', (deliveries: Delivery[]) =>
+      deliveries.forEach(each => this.deliverHere(each)),
+    );
   }
 
-  attach(server: HttpServer, authenticate: Authenticate, onSocket: (socket: UserSocket) => void): void {
+  attach(
+    server: HttpServer,
+    authenticate: Authenticate,
+    onSocket: (socket: UserSocket) => void,
+  ): void {
     this.io.attach(server);
     this.io.use((socket, next) => {
       this.admit(socket, authenticate).then(next, (error: unknown) => {
@@ -68,7 +74,12 @@ export class Sockets {
     payload: ServerEvents[Name],
     exceptSessionId?: string,
   ): void {
-    this.deliver({room: userRoom(userId), event, payload, except: exceptSessionId && sessionRoom(exceptSessionId)});
+    this.deliver({
+      room: userRoom(userId),
+      event,
+      payload,
+      except: exceptSessionId && sessionRoom(exceptSessionId),
+    });
   }
 
   disconnectSession(sessionId: string): void {
@@ -88,7 +99,8 @@ export class Sockets {
   private async admit(socket: UserSocket, authenticate: Authenticate): Promise<undefined> {
     socket.data = await authenticate(String(socket.handshake.auth.token));
     if (!socket.data.hasProfile) throw new Problem('profile_required');
-    if (this.socketsIn(userRoom(socket.data.userId)) >= MAX_SOCKETS_PER_USER) throw new Problem('rate_limited');
+    if (this.socketsIn(userRoom(socket.data.userId)) >= MAX_SOCKETS_PER_USER)
+      throw new Problem('rate_limited');
     return undefined;
   }
 

@@ -33,7 +33,8 @@ export const calls: typeof english = {
     microphone: 'Amps a besoin du micro',
     camera: 'Amps a besoin de la caméra pour la vidéo',
     onPhone: 'Donnez l’autorisation dans les réglages du téléphone, puis réessayez.',
-    inBrowser: 'Donnez l’autorisation dans les réglages du site, près de la barre d’adresse, puis réessayez.',
+    inBrowser:
+      'Donnez l’autorisation dans les réglages du site, près de la barre d’adresse, puis réessayez.',
     openSettings: 'Ouvrir les réglages',
   },
   problems: {already_in_call: 'Vous êtes déjà en ligne. Raccrochez, puis réessayez.'},

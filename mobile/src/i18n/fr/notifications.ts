@@ -2,7 +2,8 @@ import type {notifications as english} from '../en/notifications';
 
 export const notifications: typeof english = {
   topics: {messages: 'Messages', calls: 'Appels', money: 'Argent', security: 'Sécurité'},
-  onlyWhileOpen: 'Les notifications n’arrivent que lorsque Amps est ouvert. Les alertes de sécurité sont toujours actives.',
+  onlyWhileOpen:
+    'Les notifications n’arrivent que lorsque Amps est ouvert. Les alertes de sécurité sont toujours actives.',
   blocked: 'Les notifications d’Amps sont désactivées sur cet appareil.',
   openSettings: 'Ouvrir les réglages',
   incomingCall: 'Appel entrant',

@@ -33,7 +33,8 @@ export const calls: typeof english = {
     microphone: 'Amps inahitaji maikrofoni',
     camera: 'Amps inahitaji kamera kwa video',
     onPhone: 'Iruhusu kwenye mipangilio ya simu yako, kisha ujaribu tena.',
-    inBrowser: 'Iruhusu kwenye mipangilio ya tovuti hii, kando ya upau wa anwani, kisha ujaribu tena.',
+    inBrowser:
+      'Iruhusu kwenye mipangilio ya tovuti hii, kando ya upau wa anwani, kisha ujaribu tena.',
     openSettings: 'Fungua Mipangilio',
   },
   problems: {already_in_call: 'Tayari uko kwenye simu. Ikate, kisha ujaribu tena.'},

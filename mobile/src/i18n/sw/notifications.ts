@@ -2,7 +2,8 @@ import type {notifications as english} from '../en/notifications';
 
 export const notifications: typeof english = {
   topics: {messages: 'Ujumbe', calls: 'Simu', money: 'Pesa', security: 'Usalama'},
-  onlyWhileOpen: 'Arifa hufika tu Amps ikiwa imefunguliwa. Arifa za usalama zimewashwa kila wakati.',
+  onlyWhileOpen:
+    'Arifa hufika tu Amps ikiwa imefunguliwa. Arifa za usalama zimewashwa kila wakati.',
   blocked: 'Arifa za Amps zimezimwa kwenye kifaa hiki.',
   openSettings: 'Fungua mipangilio',
   incomingCall: 'Simu inaingia',

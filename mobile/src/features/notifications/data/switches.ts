@@ -10,7 +10,10 @@ type Muted = Partial<Record<PushTopic, boolean>>;
 
 /** The topics that each user has switched off on this device. */
 export const useMutedTopics = create<Record<string, Muted | undefined>>()(
-  persist(() => ({}), {name: 'notifications.muted', storage: createJSONStorage(() => AsyncStorage)}),
+  persist(() => ({}), {
+    name: 'notifications.muted',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
 );
 
 export function setMuted(userId: string, topic: PushTopic, muted: boolean): void {

@@ -1,4 +1,10 @@
-import {amountToText, type Call, type Message, type SecurityNotice, type Transaction} from '@amps/core';
+import {
+  amountToText,
+  type Call,
+  type Message,
+  type SecurityNotice,
+  type Transaction,
+} from '@amps/core';
 import {currentLocale, i18n} from '@i18n';
 import type {PushMessage} from '@services/push';
 
@@ -12,7 +18,12 @@ interface Incoming {
 }
 
 /** One notification for each conversation, showing its latest message. */
-export function aboutMessage({conversationId, title, preview, message}: Incoming): PushMessage | null {
+export function aboutMessage({
+  conversationId,
+  title,
+  preview,
+  message,
+}: Incoming): PushMessage | null {
   // A payment card has the wallet's own notification.
   if (message.silent || message.kind === 'payment') return null;
   const topic = message.kind === 'call' ? 'calls' : 'messages';

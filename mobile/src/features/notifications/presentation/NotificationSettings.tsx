@@ -12,7 +12,11 @@ export function NotificationSettings(): ReactElement {
   const {id} = useUser();
   const muted = useMutedTopics(all => all[id]);
   // As a query, it is read again when the user comes back from the system's settings.
-  const allowed = useQuery({queryKey: ['pushAllowed'], queryFn: push.allowed, networkMode: 'always'});
+  const allowed = useQuery({
+    queryKey: ['pushAllowed'],
+    queryFn: push.allowed,
+    networkMode: 'always',
+  });
   const {openSettings} = permissions;
 
   return (

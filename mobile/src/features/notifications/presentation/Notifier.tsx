@@ -42,6 +42,9 @@ export function Notifier(): null {
   useSocketEvent('wallet:update', ({transaction}) => raise(aboutMoney(transaction)));
   useSocketEvent('security:notice', notice => raise(aboutSecurity(notice)));
   useSocketEvent('call:ring', call => AppState.currentState !== 'active' && raise(aboutRing(call)));
-  useSocketEvent('call:state', call => call.state !== 'ringing' && push.dismiss(aboutRing(call).id));
+  useSocketEvent(
+    'call:state',
+    call => call.state !== 'ringing' && push.dismiss(aboutRing(call).id),
+  );
   return null;
 }

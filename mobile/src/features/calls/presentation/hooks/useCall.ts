@@ -86,7 +86,8 @@ export function useCall(callId: string): LiveCall {
   }
 
   async function toggle(name: Toggle): Promise<void> {
-    if (name !== 'camera' || toggles.camera) return setToggles({...toggles, [name]: !toggles[name]});
+    if (name !== 'camera' || toggles.camera)
+      return setToggles({...toggles, [name]: !toggles[name]});
     const allowed = await permissions.request('camera');
     setCamera(allowed, !allowed);
   }

@@ -13,7 +13,11 @@ import {PermissionExplainer} from '../components/PermissionExplainer';
 /** Asks for the microphone, so that nobody is rung who could not then be spoken to. */
 export function DialScreen({route, navigation}: ScreenProps<'Dial'>): ReactElement {
   const {t} = useTranslation(['calls', 'common']);
-  const {mutate: dial, data, error} = useMutation({
+  const {
+    mutate: dial,
+    data,
+    error,
+  } = useMutation({
     async mutationFn() {
       if (!(await permissions.request('microphone'))) return 'denied';
       const call = await api.post<Call>('/calls', route.params);
