@@ -8,7 +8,7 @@ export type Language = z.infer<typeof languageSchema>;
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({id: idSchema});
-export const instantSchema = z.iso.datetime();
+export const instantSchema = z.iso.datetime().regex(/^[12]/, 'must be between 1000 and 2999');
 export const dateSchema = z.iso.date().regex(/^(19|2\d)/, 'must be between 1900 and 2999');
 export const amountMinorSchema = z.int().positive().max(MAX_AMOUNT_MINOR);
 

@@ -20,7 +20,7 @@ import {requireSide} from './pairs';
 import type {MessageRow, Side} from './tables';
 import {paymentIdOf, readPayments, toMessage} from './views';
 
-const positionSchema = z.tuple([instantSchema.regex(/^[12]/), idSchema]);
+const positionSchema = z.tuple([instantSchema, idSchema]);
 
 function progressOf(side: Side, userId: string): Progress {
   return userId === side.userId

@@ -13,7 +13,7 @@ import {pageOf, readCursor} from '../../platform/paging';
 import {readAuthors} from './authors';
 import type {PostRow} from './tables';
 
-export const positionSchema = z.tuple([instantSchema.regex(/^[12]/), idSchema]);
+export const positionSchema = z.tuple([instantSchema, idSchema]);
 
 export async function toPosts(ctx: Context, rows: (PostRow & {liked: boolean})[]): Promise<Post[]> {
   const authors = await readAuthors(ctx, [...new Set(rows.map(row => row.authorId))]);

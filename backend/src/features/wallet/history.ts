@@ -28,7 +28,7 @@ export interface Period {
 }
 
 // The year 0000 is a valid instant in ISO 8601, but not in SQL.
-const positionSchema = z.tuple([instantSchema.regex(/^[12]/), idSchema]);
+const positionSchema = z.tuple([instantSchema, idSchema]);
 
 const SHORTEST_REFERENCE_PART = 4;
 
