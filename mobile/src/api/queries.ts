@@ -19,7 +19,24 @@ declare module '@tanstack/react-query' {
 
 const RETRIES = 2;
 
-export const queryClient = new QueryClient({
+/** A first fetch is never restarted, so its reply could hide a payment that landed during it. */
+class CatchingUpClient extends QueryClient {
+  override async invalidateQueries(
+    ...[filters, options]: Parameters<QueryClient['invalidateQueries']>
+  ): Promise<void> {
+    const onFirstFetch = this.getQueryCache()
+      .findAll(filters)
+      .filter(({state}) => state.data === undefined && state.fetchStatus === 'fetching');
+    await super.invalidateQueries(filters, options);
+    if (onFirstFetch.length === 0) return;
+    await super.invalidateQueries(
+      {...filters, predicate: query => onFirstFetch.includes(query)},
+      options,
+    );
+  }
+}
+
+export const queryClient: QueryClient = new CatchingUpClient({
   defaultOptions: {
     queries: {
       // A query dropped from memory would leave the disk too, and be missing offline.
