@@ -31,7 +31,7 @@ async function sendBurst(
 }
 
 /** Scrolls up to `first`, and returns every text met, top to bottom. Only rows in sight are drawn. */
-async function readAll(page: Page, first: string): Promise<string[]> {
+async function readAll(page: Page, first: string, last: string): Promise<string[]> {
   let all: string[] = [];
   await expect(async () => {
     const inSight = await shown(page, 'messages').evaluate(list => {
@@ -42,6 +42,11 @@ async function readAll(page: Page, first: string): Promise<string[]> {
         .sort((a, b) => a.top - b.top)
         .map(({text}) => text);
     });
+    // A list that is still laying itself out may not be at its end yet.
+    if (all.length === 0 && inSight.at(-1) !== last) {
+      await shown(page, 'messages').evaluate(list => list.scrollBy(0, list.scrollHeight));
+      expect(inSight.at(-1)).toBe(last);
+    }
     const overlap = all[0] ? inSight.indexOf(all[0]) : inSight.length;
     if (overlap >= 0) all = [...inSight.slice(0, overlap), ...all];
     await shown(page, 'messages').evaluate(
@@ -156,7 +161,7 @@ for (const history of ['an open conversation', 'no conversation yet']) {
     await kofi.page.setViewportSize({width: 360, height: 400});
     await expect(bubbles(kofi.page, 'm120')).toBeInViewport();
     await kofi.page.setViewportSize({width: 360, height: 640});
-    expect(await readAll(kofi.page, 'm1')).toEqual(bodies);
+    expect(await readAll(kofi.page, 'm1', 'm120')).toEqual(bodies);
   });
 }
 
