@@ -12,6 +12,7 @@ import {invoices} from './features/invoices';
 import {media} from './features/media';
 import {people} from './features/people';
 import {records} from './features/records';
+import {support} from './features/support';
 import {wallet} from './features/wallet';
 import {Background} from './platform/background';
 import type {Authenticate} from './platform/caller';
@@ -37,6 +38,7 @@ export const features: Feature[] = [
   auth,
   approval,
   account,
+  support,
   wallet,
   funding,
   media,

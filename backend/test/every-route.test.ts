@@ -15,6 +15,7 @@ const PUBLIC = [
   'GET /pay/{token}',
   'GET /pay/{token}/{attemptId}',
   'GET /r/{secret}/{reference}',
+  'GET /support',
   'POST /auth/refresh',
   'POST /auth/start',
   'POST /auth/verify',

@@ -13,6 +13,7 @@ export * from './api/media';
 export * from './api/people';
 export * from './api/problems';
 export * from './api/records';
+export * from './api/support';
 export * from './api/wallet';
 export * from './business';
 export * from './invoices';

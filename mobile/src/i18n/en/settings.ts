@@ -109,6 +109,7 @@ export const settings = {
     review: 'No, secure my account',
   },
   signOut: 'Sign out',
+  support: {title: 'Amps support', noApp: 'No app on this device can open that.'},
   deletion: {
     title: 'Delete account',
     removedTitle: 'What is removed',

@@ -9,7 +9,7 @@ export const auth: typeof english = {
     missing: 'Saisissez votre numéro de téléphone ou votre e-mail.',
     needsCountry: 'Choisissez le pays de votre numéro.',
     passkey: 'Utiliser une clé d’accès',
-    suggestion: 'Vouliez-vous dire {{phone}} ? La numérotation de ce pays a changé.',
+    suggestion: 'Vouliez-vous dire {{phone}} ? La numérotation de ce pays a changé.',
     signedOut: 'Votre session a pris fin. Reconnectez-vous pour continuer.',
     language: 'Langue',
   },
@@ -35,7 +35,7 @@ export const auth: typeof english = {
     otherAccount: 'Utiliser un autre numéro',
   },
   signOut: {
-    title: 'Se déconnecter ?',
+    title: 'Se déconnecter ?',
     message: 'Il vous faudra un nouveau code pour vous reconnecter.',
     unsent_one:
       '{{count}} élément n’a pas encore été envoyé. Il sera perdu si vous vous déconnectez.',

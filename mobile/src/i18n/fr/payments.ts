@@ -4,21 +4,21 @@ export const payments: typeof english = {
   titles: {
     transfer: 'Envoyer de l’argent',
     withdrawal: 'Retirer',
-    return: 'Renvoyer ce paiement',
+    return: 'Rembourser ce paiement',
     invoice_payment: 'Payer la facture',
     topup: 'Ajouter de l’argent',
   },
   summary: {
     transfer: '{{amount}} à {{name}}',
     withdrawal: 'Retrait de {{amount}} vers {{name}}',
-    return: 'Renvoi de {{amount}} à {{name}}',
+    return: 'Remboursement de {{amount}} à {{name}}',
     invoice_payment: 'Facture de {{amount}} à {{name}}',
     topup: 'Dépôt de {{amount}} depuis {{name}}',
   },
   review: {
     fee: 'Frais',
     noFee: 'Aucun',
-    balanceAfter: 'Solde après',
+    balanceAfter: 'Nouveau solde',
     notEnough: 'Insuffisant',
     confirm: 'Confirmer',
     offline: 'Il faut une connexion pour payer. Rien n’a été envoyé.',
@@ -59,8 +59,8 @@ export const payments: typeof english = {
     nothingToPaste: 'Il n’y a rien à coller.',
     available: 'Disponible {{amount}}',
     limit: 'Plafond\u00a0{{amount}}',
-    left_one: 'Encore {{count}} cette heure-ci',
-    left_other: 'Encore {{count}} cette heure-ci',
+    left_one: 'Encore {{count}} paiement cette heure-ci',
+    left_other: 'Encore {{count}} paiements cette heure-ci',
   },
   keys: {
     erase: 'Effacer',
@@ -68,7 +68,7 @@ export const payments: typeof english = {
   },
   pin: {
     enter: 'Saisissez votre code PIN',
-    entered: 'Code PIN, {{entered}} chiffres sur {{length}}',
+    entered: 'Code PIN, chiffres saisis : {{entered}} sur {{length}}',
     checking: 'Vérification du code PIN',
     forgot: 'Code PIN oublié ?',
     setUp: 'Créer votre code PIN',
@@ -145,6 +145,6 @@ export const payments: typeof english = {
       'Par sécurité, ceci est suspendu 24 heures après la création d’un code PIN. Votre portefeuille indique jusqu’à quand.',
     account_closed: 'Ce compte est fermé et ne peut plus payer.',
     not_returnable:
-      'Ce paiement ne peut pas être renvoyé. Il l’a peut-être déjà été : consultez son reçu.',
+      'Ce paiement ne peut pas être remboursé. Il l’a peut-être déjà été : consultez son reçu.',
   },
 };

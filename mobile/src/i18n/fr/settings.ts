@@ -37,7 +37,7 @@ export const settings: typeof english = {
     title: 'Code PIN oublié',
     intro:
       'Saisissez le code de récupération noté à la création de votre code PIN. Un code de connexion ne suffit pas, car un voleur pourrait avoir votre carte SIM.',
-    lost: 'Vous l’avez perdu ? Contactez l’assistance Amps, qui vérifiera votre identité et vous en donnera un autre.',
+    lost: 'Vous l’avez perdu ? Contactez l’assistance Amps, qui vérifiera votre identité et vous en donnera un autre.',
     empty: 'Saisissez votre code de récupération',
     accepted: 'Code de récupération accepté',
     consequences:
@@ -45,12 +45,12 @@ export const settings: typeof english = {
     choose: 'Choisir un nouveau code PIN',
     keep: 'Garder mon code PIN',
     unknown:
-      'Nous n’avons pas pu confirmer le changement. Si votre code de récupération est désormais refusé, le nouveau code PIN est actif : utilisez-le pour obtenir un nouveau code dans les paramètres.',
+      'Nous n’avons pas pu confirmer le changement. Si votre code de récupération est désormais refusé, le nouveau code PIN est actif : utilisez-le pour obtenir un nouveau code dans les paramètres.',
   },
   freeze: {
     label: 'Geler les sorties d’argent',
-    hint: 'Téléphone perdu ? Bloquez tous les paiements.',
-    confirmTitle: 'Geler les sorties d’argent ?',
+    hint: 'Téléphone perdu ? Bloquez tous les paiements.',
+    confirmTitle: 'Geler les sorties d’argent ?',
     confirm:
       'Personne ne pourra envoyer ni retirer d’argent de votre portefeuille avant le dégel. Vous pourrez toujours en recevoir.',
     action: 'Geler',
@@ -68,7 +68,7 @@ export const settings: typeof english = {
       'Un appareil plus récent a créé le premier code PIN de votre portefeuille. Si ce n’était pas vous, supprimez ce code avant le {{until}}.',
     cancel: 'Ce n’était pas moi',
     remove: 'Supprimer le code PIN',
-    confirmTitle: 'Supprimer ce code PIN ?',
+    confirmTitle: 'Supprimer ce code PIN ?',
     confirm:
       'Le code PIN est supprimé, et tous les appareils connectés après celui-ci sont déconnectés.',
     cancelled: 'Code PIN supprimé. Créez le vôtre maintenant.',
@@ -106,7 +106,7 @@ export const settings: typeof english = {
     removed: 'Clé d’accès supprimée',
   },
   notices: {
-    title: 'Était-ce vous ?',
+    title: 'Était-ce vous ?',
     new_device: '{{device}} s’est connecté à votre compte.',
     first_pin_hold:
       '{{device}} a créé le premier code PIN de votre portefeuille. Aucun argent ne peut sortir pendant 24 heures.',
@@ -117,6 +117,10 @@ export const settings: typeof english = {
     review: 'Non, protéger mon compte',
   },
   signOut: 'Se déconnecter',
+  support: {
+    title: 'Assistance Amps',
+    noApp: 'Aucune application de cet appareil ne peut ouvrir ce lien.',
+  },
   deletion: {
     title: 'Supprimer le compte',
     removedTitle: 'Ce qui est supprimé',
@@ -135,7 +139,7 @@ export const settings: typeof english = {
   problems: {
     pin_required: 'Saisissez votre code PIN pour continuer.',
     recovery_required:
-      'Trop de codes PIN erronés sont venus de nouveaux appareils. Choisissez « Code PIN oublié » et saisissez votre code de récupération.',
+      'Trop de codes PIN erronés sont venus de nouveaux appareils. Choisissez « Code PIN oublié » et saisissez votre code de récupération.',
     wrong_recovery_code:
       'Ce n’est pas votre code de récupération. Vérifiez chaque caractère et réessayez.',
     frozen_by_operator: 'L’assistance Amps a gelé ce portefeuille. Contactez-la pour le dégeler.',

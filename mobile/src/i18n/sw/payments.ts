@@ -18,7 +18,7 @@ export const payments: typeof english = {
   review: {
     fee: 'Ada',
     noFee: 'Hakuna',
-    balanceAfter: 'Salio baadaye',
+    balanceAfter: 'Salio jipya',
     notEnough: 'Halitoshi',
     confirm: 'Thibitisha',
     offline: 'Malipo yanahitaji mtandao. Hakuna kilichotumwa.',
@@ -37,14 +37,14 @@ export const payments: typeof english = {
   progressHints: {
     sending: 'Mtandao ukikatika, tutajua kilichotokea na kukujulisha.',
     unknown:
-      'Hakuna jibu lililokuja, kwa hivyo hatujui bado kama pesa zimehama. Usilipe tena. Tunaendelea kukagua, na pochi yako itaonyesha jibu.',
+      'Hakuna jibu lililokuja, kwa hivyo hatujui bado kama pesa zimetumwa. Usilipe tena. Tunaendelea kukagua, na pochi yako itaonyesha jibu.',
     offline:
-      'Hatujui bado kama pesa zimehama. Usilipe tena. Tutakagua mara tu utakapopata mtandao, hata ukifunga programu kwanza.',
+      'Hatujui bado kama pesa zimetumwa. Usilipe tena. Tutakagua mara tu utakapopata mtandao, hata ukifunga programu kwanza.',
     unseen:
-      'Hakuna pesa zilizohama hadi sasa. Tuma tena: yanaweza kulipwa mara moja tu. Au yaghairi, ili yasifike baadaye.',
+      'Hakuna pesa zilizohamishwa hadi sasa. Tuma tena: yanaweza kulipwa mara moja tu. Au yaghairi, ili yasifike baadaye.',
     paid: 'Amps imeyapokea mara moja. Risiti ina maelezo.',
-    refused: 'Hakuna pesa zilizohama.',
-    cancelled: 'Hakuna pesa zilizohama, na malipo haya hayawezi tena kupita.',
+    refused: 'Hakuna pesa zilizohamishwa.',
+    cancelled: 'Hakuna pesa zilizohamishwa, na malipo haya hayawezi tena kupita.',
   },
   alreadyStarted: 'Tayari ulianzisha malipo haya haya. Hakuna kipya kilichotumwa.',
   checkLater: 'Kagua baadaye',
@@ -129,7 +129,7 @@ export const payments: typeof english = {
     pin_locked: 'PIN imekosewa mara nyingi. Malipo yamefungwa hadi {{lockedUntil}}.',
     bad_signature: 'Kidole au uso haukuweza kuidhinisha. Tumia PIN yako.',
     insufficient_balance: 'Salio halitoshi: una {{available}}. Punguza kiasi au weka pesa.',
-    amount_limit: 'Kikomo cha malipo moja ni {{limit}}. Punguza kiasi.',
+    amount_limit: 'Kikomo cha kila malipo ni {{limit}}. Punguza kiasi.',
     hourly_limit: 'Umefikia idadi ya malipo inayoruhusiwa kwa saa. Jaribu tena saa {{retryAt}}.',
     balance_limit: 'Pochi inayopokea haiwezi kubeba kiasi hiki. Punguza kiasi.',
     self_transfer: 'Huwezi kujitumia pesa. Chagua mtu mwingine.',

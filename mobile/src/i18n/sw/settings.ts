@@ -114,6 +114,10 @@ export const settings: typeof english = {
     review: 'Hapana, linda akaunti yangu',
   },
   signOut: 'Toka',
+  support: {
+    title: 'Huduma kwa wateja ya Amps',
+    noApp: 'Hakuna programu kwenye kifaa hiki inayoweza kufungua hili.',
+  },
   deletion: {
     title: 'Futa akaunti',
     removedTitle: 'Kinachofutwa',

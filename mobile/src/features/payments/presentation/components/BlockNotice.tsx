@@ -1,4 +1,5 @@
 import {Notice, type Action} from '@components/ui';
+import {SupportContact} from '@features/support';
 import {useAppNavigation} from '@navigation/routes';
 import {formatDateTime} from '@utils/dates';
 import {useNow} from '@utils/useNow';
@@ -54,16 +55,19 @@ export function BlockNotice({block, onLeave}: BlockNoticeProps): ReactElement {
     operator: undefined,
   };
   return (
-    <Notice
-      tone="warning"
-      icon={Lock}
-      title={t(`blocks.${block.kind}`)}
-      message={
-        block.kind === 'hold'
-          ? t('blocks.holdHint', {time: formatDateTime(block.until)})
-          : t(`blocks.${block.kind}Hint`)
-      }
-      action={actions[block.kind]}
-    />
+    <>
+      <Notice
+        tone="warning"
+        icon={Lock}
+        title={t(`blocks.${block.kind}`)}
+        message={
+          block.kind === 'hold'
+            ? t('blocks.holdHint', {time: formatDateTime(block.until)})
+            : t(`blocks.${block.kind}Hint`)
+        }
+        action={actions[block.kind]}
+      />
+      {block.kind === 'operator' && <SupportContact />}
+    </>
   );
 }

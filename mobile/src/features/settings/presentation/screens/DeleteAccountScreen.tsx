@@ -1,6 +1,7 @@
 import {api} from '@api';
 import {Button, Card, Notice, Screen, Text, toast, useMoneyText} from '@components/ui';
 import {useWallet} from '@features/payments';
+import {SupportContact} from '@features/support';
 import type {ScreenProps} from '@navigation/routes';
 import {useOnline} from '@services/connectivity';
 import {endSession} from '@store/session';
@@ -59,6 +60,7 @@ export function DeleteAccountScreen({navigation}: ScreenProps<'DeleteAccount'>):
         <Text variant="heading">{t('deletion.keptTitle')}</Text>
         <Text tone="muted">{t('deletion.kept')}</Text>
       </Card>
+      <SupportContact />
       {prompt}
     </Screen>
   );

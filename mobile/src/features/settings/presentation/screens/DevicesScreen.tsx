@@ -11,6 +11,7 @@ import {
   Text,
   toast,
 } from '@components/ui';
+import {SupportContact} from '@features/support';
 import {formatAge, formatDateTime} from '@utils/dates';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactElement} from 'react';
@@ -79,6 +80,7 @@ export function DevicesScreen(): ReactElement {
       <FreezeControl />
       <Text tone="muted">{t('devices.intro')}</Text>
       <QueryView query={devices}>{() => devices.items.map(renderDevice)}</QueryView>
+      <SupportContact />
       {prompt}
     </Screen>
   );

@@ -2,6 +2,7 @@ import {errorText, isRefusal} from '@api';
 import {TextField} from '@components/form';
 import {Button, Notice, Screen, Text} from '@components/ui';
 import {NewPinEntry, RecoveryCodeView} from '@features/payments';
+import {SupportContact} from '@features/support';
 import type {ScreenProps} from '@navigation/routes';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -58,6 +59,7 @@ export function ResetPinScreen({navigation}: ScreenProps<'ResetPin'>): ReactElem
           />
           <Button label={tc('continue')} loading={busy} onPress={check} />
           <Notice tone="neutral" message={t('reset.lost')} />
+          <SupportContact />
         </>
       )}
       {step.name === 'accepted' && (

@@ -4,6 +4,7 @@ import {Avatar, Card, ListRow, QueryView, Screen, Section} from '@components/ui'
 import {useSignOut} from '@features/auth';
 import {NotificationSettings} from '@features/notifications';
 import {useSecurityStatus} from '@features/payments';
+import {SupportContact} from '@features/support';
 import {LANGUAGE_NAMES, useLanguage} from '@i18n';
 import type {ScreenProps} from '@navigation/routes';
 import {useUser} from '@store/session';
@@ -27,6 +28,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
   const language = useLanguage();
   const security = useSecurityStatus();
   const signOut = useSignOut();
+  const frozenByOperator = security.data?.frozenByOperator;
 
   return (
     <Screen title={t('title')} onRefresh={security.refetch}>
@@ -40,6 +42,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
       />
       <SecurityAlerts />
       <FreezeControl />
+      {frozenByOperator && <SupportContact />}
       <Section title={t('sections.approval')}>
         <QueryView query={security}>{status => <ApprovalSettings status={status} />}</QueryView>
       </Section>
@@ -70,6 +73,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
           onChange={chooseLanguage}
         />
       </Section>
+      {!frozenByOperator && <SupportContact />}
       <Section title={t('sections.account')}>
         <Card className="py-2">
           <SettingRow icon={LogOut} title={t('signOut')} onPress={signOut} />
