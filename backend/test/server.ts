@@ -27,7 +27,7 @@ export class TestServer {
   url = '';
   app!: App;
   postgres?: Awaited<ReturnType<typeof createPostgresDatabase>>;
-  private memory?: Engine;
+  memory?: Engine;
 
   constructor(private readonly options: TestServerOptions = {}) {}
 
