@@ -103,7 +103,8 @@ export type FundingFailure =
   | 'unknown_account'
   | 'provider_limit'
   | 'provider_refused'
-  | 'closed_by_operator';
+  | 'closed_by_operator'
+  | 'refunded';
 
 export const topupRequestSchema = z.object({
   amountMinor: amountMinorSchema,

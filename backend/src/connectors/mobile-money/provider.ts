@@ -12,7 +12,7 @@ export interface ProviderRequest {
   /** The reference on the user's receipt. */
   reference: string;
   callbackUrl: string;
-  /** For a refund: the provider's reference of the collection to give back. */
+  /** The provider's reference of the collection to give back. A refund without one is paid out. */
   refundOf: string | null;
 }
 

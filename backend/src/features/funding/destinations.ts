@@ -88,7 +88,3 @@ export async function forgetDestination(db: Db, userId: string, id: string): Pro
     .returning('id')
     .executeTakeFirstOrThrow(notFound);
 }
-
-export async function eraseDestinations(_ctx: Context, tx: Tx, userId: string): Promise<void> {
-  await tx.deleteFrom('savedDestinations').where('userId', '=', userId).execute();
-}

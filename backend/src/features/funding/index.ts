@@ -1,5 +1,5 @@
 import type {Feature} from '../../platform/feature';
-import {eraseDestinations} from './destinations';
+import {eraseFunding} from './closing';
 import {payoutCommand} from './operator/payout';
 import {reconcileCommand} from './operator/reconcile';
 import {listReviewsCommand, settleCommand} from './operator/review-queue';
@@ -16,6 +16,6 @@ export const funding: Feature = {
   settings: fundingSettings,
   routes: fundingRoutes,
   runDue: pollDue,
-  eraseAccount: eraseDestinations,
+  eraseAccount: eraseFunding,
   commands: [listReviewsCommand, settleCommand, reconcileCommand, payoutCommand],
 };

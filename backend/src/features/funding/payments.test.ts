@@ -4,7 +4,7 @@ import {describe, expect, it} from 'vitest';
 import {useTestServer} from '../../../test';
 import {fundingOf, phoneEnding} from '../../../test/funding';
 import {inTransaction} from '../../platform/database';
-import {eraseDestinations} from './destinations';
+import {eraseFunding} from './closing';
 import {fundingSettings, railOf, requireCarrier} from './rails';
 
 const server = useTestServer();
@@ -173,7 +173,7 @@ describe('destinations', () => {
     expect((await other.delete(`/destinations/${earlier.id}`)).status).toBe(404);
     await user.ok('DELETE', `/destinations/${earlier.id}`);
     expect(await saved()).toEqual([latestUsed]);
-    await inTransaction(server.ctx.db, tx => eraseDestinations(server.ctx, tx, user.id));
+    await inTransaction(server.ctx.db, tx => eraseFunding(server.ctx, tx, user.id));
     expect(await saved()).toEqual([]);
   });
 

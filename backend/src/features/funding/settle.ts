@@ -66,7 +66,7 @@ export async function refundCollection(settling: Settling, amountMinor: number):
   const {provider, party, providerRef} = request;
   await advancePayment(ctx, tx, payment, {
     ...(payment.action === 'topup'
-      ? {status: 'failed', failureReason: 'closed_by_operator'}
+      ? {status: 'failed', failureReason: 'refunded'}
       : {status: 'reversed', failureReason: null}),
     providerRef,
     movements: [movement(settling, 'clearing', 'suspense', amountMinor)],

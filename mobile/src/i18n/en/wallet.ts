@@ -91,6 +91,8 @@ export const wallet = {
     provider_limit: 'This is over the provider’s limit. Try a smaller amount.',
     provider_refused: 'The provider refused it. Try again later.',
     closed_by_operator: 'Amps looked into it and closed it as unpaid.',
+    refunded:
+      'Your provider took the money, but Amps could not add it, so it is being sent back to that account.',
   },
   check: {
     title: 'Check a receipt',

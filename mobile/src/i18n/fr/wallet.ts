@@ -96,6 +96,8 @@ export const wallet: typeof english = {
     provider_limit: 'Le plafond de l’opérateur est dépassé. Essayez un montant plus petit.',
     provider_refused: 'L’opérateur a refusé. Réessayez plus tard.',
     closed_by_operator: 'Après examen, Amps l’a clos comme non payé.',
+    refunded:
+      'Votre opérateur a prélevé l’argent, mais Amps n’a pas pu l’ajouter : il est renvoyé sur ce compte.',
   },
   check: {
     title: 'Vérifier un reçu',

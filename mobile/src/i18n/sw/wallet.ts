@@ -93,6 +93,8 @@ export const wallet: typeof english = {
     provider_limit: 'Hii imezidi kikomo cha mtoa huduma. Jaribu kiasi kidogo.',
     provider_refused: 'Mtoa huduma amekataa. Jaribu tena baadaye.',
     closed_by_operator: 'Amps iliyachunguza na kuyafunga kama hayajalipwa.',
+    refunded:
+      'Mtoa huduma wako alichukua pesa, lakini Amps haikuweza kuziongeza, kwa hiyo zinarudishwa kwenye akaunti hiyo.',
   },
   check: {
     title: 'Kagua risiti',

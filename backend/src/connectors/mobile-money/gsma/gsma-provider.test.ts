@@ -129,6 +129,26 @@ describe('sending', () => {
   });
 });
 
+describe('a repeat that is accepted, and then fails as a duplicate,', () => {
+  const error = problem('businessRule', 'duplicateRequest');
+
+  it.each<[string, Answer, object]>([
+    ['was paid', [200, {link: 'transactions/T1'}], completed],
+    ['cannot be told from it', [200, {link: 'requeststates/s'}], {state: 'unknown'}],
+    ['is not on record', [404, {}], {state: expect.stringMatching(/pending|unseen/)}],
+  ])('is no failure when the first attempt %s', async (_name, firstAttempt, outcome) => {
+    const {provider} = await scripted(({url}) => {
+      if (url!.includes('/responses/')) return firstAttempt;
+      return [
+        200,
+        url!.endsWith('/T1') ? paid : {serverCorrelationId: 's', status: 'failed', error},
+      ];
+    });
+    expect(await provider.send(request)).toMatchObject(outcome);
+    expect(await provider.check(request, 'requeststates/s')).toMatchObject(outcome);
+  });
+});
+
 describe('checking', () => {
   it('reports a payment that the provider has no record of as unseen, not failed', async () => {
     const {provider} = await scripted(() => [404, problem('identification', 'identifierError')]);

@@ -20,6 +20,7 @@ import {
   accountPath,
   errorSchema,
   failureOf,
+  isRepeat,
   linkSchema,
   partyOf,
   refusesPayment,
@@ -57,7 +58,7 @@ function outcomeOf(request: ProviderRequest, transaction: GsmaTransaction): Outc
     return {state, reason, providerRef, atTheDoor: false};
   }
   // Only a reversal may leave out its amount, and it is then a reversal in full.
-  if (request.kind === 'refund' && !transaction.amount) {
+  if (request.refundOf && !transaction.amount) {
     return {state, providerRef, amountMinor: request.amountMinor, currency: request.currency};
   }
   const currency = transaction.currency ?? '';
@@ -156,33 +157,23 @@ export class GsmaProvider implements MobileMoneyProvider {
       signal,
     );
     const error = reply.status < 500 ? errorSchema.safeParse(reply.body).data : undefined;
-    if (error?.errorCode === 'duplicaterequest') {
-      const earlier = await this.lookUp(request, null, signal);
-      return earlier.state === 'unseen' ? {state: 'pending', handle: null} : earlier;
-    }
+    if (isRepeat(error)) return this.readFirstAttempt(request, signal);
     if (error && refusesPayment(error)) {
       return {state: 'failed', reason: failureOf(error), providerRef: null, atTheDoor: true};
     }
-    return this.read(request, reply, signal);
+    return (await this.read(request, reply, signal)) ?? this.readFirstAttempt(request, signal);
   }
 
   private instruction(request: ProviderRequest): {path: string; fields: object} {
     const us = [{key: 'accountid', value: this.accountId}];
     const them = partyOf(request.party);
-    switch (request.kind) {
-      case 'collection':
-        return {path: 'transactions/type/merchantpay', fields: {debitParty: them, creditParty: us}};
-      case 'payout':
-        return {
-          path: 'transactions/type/disbursement',
-          fields: {debitParty: us, creditParty: them},
-        };
-      case 'refund':
-        return {
-          path: `transactions/${encodeURIComponent(request.refundOf ?? '')}/reversals`,
-          fields: {type: 'reversal'},
-        };
+    if (request.refundOf) {
+      const path = `transactions/${encodeURIComponent(request.refundOf)}/reversals`;
+      return {path, fields: {type: 'reversal'}};
     }
+    return request.kind === 'collection'
+      ? {path: 'transactions/type/merchantpay', fields: {debitParty: them, creditParty: us}}
+      : {path: 'transactions/type/disbursement', fields: {debitParty: us, creditParty: them}};
   }
 
   private async lookUp(
@@ -193,26 +184,37 @@ export class GsmaProvider implements MobileMoneyProvider {
     if (handle) {
       const reply = await this.client.get(handle, signal);
       // Request states expire, so a missing one sends us to the lasting record.
-      if (reply.status !== 404) return this.read(request, reply, signal);
+      const outcome = reply.status !== 404 && (await this.read(request, reply, signal));
+      if (outcome) return outcome;
     }
     const reply = await this.client.get(`responses/${request.id}`, signal);
     if (reply.status === 404) return {state: 'unseen'};
     const {link} = linkSchema.parse(bodyOf(reply));
-    return this.read(request, await this.client.get(link, signal), signal);
+    const outcome = await this.read(request, await this.client.get(link, signal), signal);
+    return outcome ?? {state: 'unknown', detail: 'The provider shows only the refusal of a repeat'};
   }
 
-  /** Reads a reply that is either the transaction or the state of our request for it. */
+  private async readFirstAttempt(request: ProviderRequest, signal: AbortSignal): Promise<Outcome> {
+    const earlier = await this.lookUp(request, null, signal);
+    return earlier.state === 'unseen' ? {state: 'pending', handle: null} : earlier;
+  }
+
+  /**
+   * Reads a reply that is either the transaction or the state of our request for it. The refusal
+   * of a repeat is no outcome, since the first attempt may have been paid.
+   */
   private async read(
     request: ProviderRequest,
     reply: Reply,
     signal: AbortSignal,
-  ): Promise<Outcome> {
+  ): Promise<Outcome | undefined> {
     const body = bodyOf(reply);
     const transaction = transactionSchema.safeParse(body).data;
     if (transaction) return outcomeOf(request, transaction);
 
     const {serverCorrelationId, status, objectReference, error, errorReference} =
       requestStateSchema.parse(body);
+    if (isRepeat(error ?? errorReference)) return undefined;
     if (status === 'failed') {
       const reason = failureOf(error ?? errorReference);
       return {state: 'failed', reason, providerRef: objectReference ?? null, atTheDoor: false};

@@ -66,6 +66,10 @@ export function failureOf(error: GsmaError | null | undefined): FundingFailure {
   return 'provider_refused';
 }
 
+export function isRepeat(error: GsmaError | null | undefined): boolean {
+  return error?.errorCode === 'duplicaterequest';
+}
+
 /** Whether the error is a verdict on the payment, and not on our access or the provider's health. */
 export function refusesPayment({errorCategory, errorCode}: GsmaError): boolean {
   if (errorCode === 'requestdeclined') return true;

@@ -3,7 +3,6 @@ import {
   currencySchema,
   destinationLine,
   destinationSchema,
-  idSchema,
   maskedDestination,
   type RailLimits,
 } from '@amps/core';
@@ -13,20 +12,10 @@ import {inTransaction, type Tx} from '../../../platform/database';
 import type {OperatorCommand} from '../../../platform/operator';
 import {Problem} from '../../../platform/problem';
 import {newId} from '../../../platform/random';
+import {findAccount} from '../../people';
 import {readDestination} from '../destinations';
 import {requireProvider} from '../rails';
 import {openPayment} from '../requests';
-
-async function requireUserId(ctx: Context, typed: string): Promise<string> {
-  const id = idSchema.safeParse(typed).data;
-  const user = await ctx.db
-    .selectFrom('users')
-    .select('id')
-    .where(id ? 'id' : 'handle', '=', id ?? typed.replace(/^@/, '').toLowerCase())
-    .executeTakeFirst();
-  if (!user) throw new Problem('not_found', {detail: `No user has the handle or id ${typed}`});
-  return user.id;
-}
 
 /** The amount nearest to a balance that the rail can carry. Zero if there is none below it. */
 function carriable(
@@ -79,7 +68,7 @@ export const payoutCommand: OperatorCommand = {
   ],
   async run(ctx, {args: [user = '', code], options}) {
     const currency = currencySchema.parse(code);
-    const userId = await requireUserId(ctx, user);
+    const {id: userId} = await findAccount(ctx.db, user);
     if (Boolean(options.phone) === Boolean(options.bankName)) {
       throw new Problem('invalid_request', {
         detail: 'Give either --phone, or --bank-name with its account',

@@ -1,9 +1,11 @@
 import {maskedDestination, referenceFromText} from '@amps/core';
 import {z} from 'zod';
+import {readBalances} from '../../../ledger';
 import type {Context} from '../../../platform/context';
 import {inTransaction} from '../../../platform/database';
 import type {OperatorCommand} from '../../../platform/operator';
 import {Problem} from '../../../platform/problem';
+import {readUser} from '../../people';
 import {hostedHooksOf} from '../hosted';
 import {reportedText} from '../outcomes';
 import {addRequest, lockRequest} from '../requests';
@@ -61,10 +63,25 @@ async function settledByOperatorBefore({tx, request}: Settling): Promise<boolean
   return earlier !== undefined;
 }
 
+async function confirmsAnotherAmount({tx, request}: Settling): Promise<boolean> {
+  const mismatch = await tx
+    .selectFrom('providerReviews')
+    .select('cause')
+    .where('requestId', '=', request.id)
+    .where('cause', '=', 'mismatch')
+    .executeTakeFirst();
+  return mismatch !== undefined && request.reportedMinor !== request.amountMinor;
+}
+
 async function bookCompleted(settling: Settling): Promise<void> {
   const {tx, request, payment} = settling;
   if (request.state === 'completed')
     throw refusal('It is already booked as completed. Use dismiss.');
+  if (request.kind === 'collection' && (await confirmsAnotherAmount(settling))) {
+    throw refusal(
+      'The provider confirms another amount, so ours cannot be credited. Use refund or failed.',
+    );
+  }
   if (payment.action === 'topup' && request.kind === 'collection') {
     const {deletedAt} = await tx
       .selectFrom('users')
@@ -124,6 +141,19 @@ const DECISIONS: Record<Decision, (settling: Settling) => Promise<void>> = {
   dismiss,
 };
 
+/** A provider can take back a payout after its account has been deleted. */
+async function strandedMoneyWarning(
+  ctx: Context,
+  userId: string,
+  currency: string,
+): Promise<string> {
+  const {deletedAt} = await readUser(ctx.db, userId);
+  const balance = (await readBalances(ctx.db, userId)).find(each => each.currency === currency);
+  return deletedAt && balance?.availableMinor
+    ? ` The account is deleted and now has money in it. Send it on with: payout ${userId} ${currency}`
+    : '';
+}
+
 export const settleCommand: OperatorCommand = {
   usage: 'settle <reference> <decision>',
   summary: `Decide a payment in the review queue: ${decisionSchema.options.join(', ')}`,
@@ -134,7 +164,7 @@ export const settleCommand: OperatorCommand = {
     const [review] = await openReviews(ctx, referenceFromText(typed) ?? '');
     if (!review) throw notInQueue;
 
-    await inTransaction(ctx.db, async tx => {
+    const {userId} = await inTransaction(ctx.db, async tx => {
       const settling = await beginSettling(ctx, tx, await lockRequest(tx, review.id));
       if (
         decision !== 'dismiss' &&
@@ -146,7 +176,9 @@ export const settleCommand: OperatorCommand = {
       // The provider, or another operator, may have settled it while we waited for the lock.
       if ((await closeReviews(ctx, tx, review.id, decision)) === 0) throw notInQueue;
       await DECISIONS[decision](settling);
+      return settling.payment;
     });
-    return {report: `Settled the ${review.kind} ${review.reference}: ${decision}.`};
+    const warning = await strandedMoneyWarning(ctx, userId, review.currency);
+    return {report: `Settled the ${review.kind} ${review.reference}: ${decision}.${warning}`};
   },
 };
