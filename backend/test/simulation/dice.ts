@@ -10,6 +10,11 @@ export class Dice {
     return createHash('sha256').update(`${this.seed}:${this.throws++}`).digest();
   }
 
+  /** Dice of their own, so that one more throw in one place changes no choice in another. */
+  for(purpose: string) {
+    return new Dice(`${this.seed}/${purpose}`);
+  }
+
   below(limit: number) {
     return this.next().readUIntBE(0, 6) % limit;
   }

@@ -1,222 +1,251 @@
 import {sql} from 'kysely';
 import {onPostgres} from '../postgres';
 import type {TestServer} from '../server';
-import {checkAtRest, checkBalances, checkBooks, readPending} from './checks';
+import {checkAtRest, checkBalances, checkBooks, checkReviews, readAwaited} from './checks';
 import {Dice} from './dice';
-import {HOUR, Model, type Order} from './model';
+import {Incidents} from './incidents';
+import {isOperators, submit, type Message} from './messages';
+import {Model} from './model';
+import {AMOUNT_LIMIT, DAY, HOUR, LOCKOUT} from './model/rules';
+import {Network} from './network';
 import {Orders} from './orders';
+import {Races, type Race} from './races';
+import {Referee} from './referee';
 import {World} from './world';
+import {Power} from './world/power';
 
 const OPERATIONS_PER_PERSON_IN_A_ROUND = 4;
-const OPERATIONS_BETWEEN_AUDITS = 5_000;
-const ROUNDS_BETWEEN_RESTARTS = 7;
+const OPERATIONS_BETWEEN_SAFEGUARDS = 24;
+// Together they last less than a day, so only a payment that stalls is ever stuck.
+const ROUNDS_BETWEEN_AUDITS = 8;
+const STATEMENTS_PER_TRANSACTION = 10;
 const LONGEST_POLL_WAIT = HOUR / 2;
-const PAUSES = [600, LONGEST_POLL_WAIT, HOUR - 1, HOUR, HOUR];
-const FATES = {delivered: 80, repeated: 5, late: 5, request_lost: 5, reply_lost: 5};
+const PAUSES = [600, LOCKOUT - 1, LOCKOUT, HOUR - 1, HOUR, HOUR];
 const PROVIDER_FAULTS = ['down', 'lose_request', 'lose_reply'] as const;
+/** Round by round. */
+const UPSETS = [
+  'none',
+  'crash in requests',
+  'crash in settling',
+  'crash in requests',
+  'restart',
+] as const;
 
-interface Message {
-  kind: 'submit' | 'cancel' | 'lookUp';
-  order: Order;
-}
+type Tally = Record<string, number>;
 
-export interface Options {
+interface Options {
   seed: string;
   operations: number;
   onAudit?(operationsDone: number): void;
+  /** Asked after each audit. */
+  stopWhen?(tally: Tally): boolean;
 }
 
-/**
- * The model answers each request as it is planned. The server gets it once the earlier requests
- * that touch the same people are answered, so requests overlap and yet a seed fixes every outcome.
- */
+/** Only then can it be learnt afterwards whether a request that was never answered took effect. */
+function leavesTrace(message: Message) {
+  if (message.kind !== 'submit') return message.kind === 'cancel';
+  return message.proof === 'signature' && !isOperators(message.order);
+}
+
 class Simulation {
-  readonly tally: Record<string, number> = {};
-  private readonly dice: Dice;
-  private readonly model = new Model();
-  private readonly world: World;
-  private readonly orders: Orders;
-  private readonly lastRequestOf = new Map<string, Promise<void>>();
-  private readonly faults: string[] = [];
-  private delayed: {message: Message; dueAt: number}[] = [];
+  private readonly dice;
+  private readonly model;
+  private readonly world;
+  private readonly power;
+  private readonly referee;
+  private readonly orders;
+  private readonly races;
+  private readonly network;
+  private readonly incidents;
+  private readonly population;
   private done = 0;
 
   constructor(
     private readonly server: TestServer,
     private readonly options: Options,
   ) {
-    this.dice = new Dice(options.seed);
-    this.world = new World(server);
-    this.orders = new Orders(this.dice, this.model, this.world, bill =>
-      this.enqueue([bill.ownerId, bill.payerId], 'invoice', 'issued', () => this.world.issue(bill)),
-    );
+    const dice = (this.dice = new Dice(options.seed));
+    const model = (this.model = new Model(server.clock));
+    const world = (this.world = new World(server));
+    const referee = (this.referee = new Referee(model, world));
+    this.population = 12 * Math.min(20, Math.ceil(options.operations / 5000));
+    this.power = new Power(server);
+    this.orders = new Orders(dice.for('orders'), model, world.town, bill => referee.issue(bill));
+    this.races = new Races(dice.for('races'), model, world.town, this.orders);
+    this.network = new Network(dice.for('network'), referee, 20 * this.population);
+    this.incidents = new Incidents(dice.for('incidents'), model, world, referee);
   }
 
   async run() {
-    const {operations, onAudit} = this.options;
-    await this.world.populate(Math.min(120, Math.max(12, operations / 200)));
-    for (const person of this.world.people) {
-      this.deliver({kind: 'submit', order: this.orders.openingTopUp(person)});
+    const {operations, onAudit, stopWhen} = this.options;
+    const {tally} = this.referee;
+    await this.open();
+    for (let round = 0; this.done < operations;) {
+      await this.playRound(UPSETS[round++ % UPSETS.length]!);
+      if (round % ROUNDS_BETWEEN_AUDITS > 0 && this.done < operations) continue;
+      await this.comeToRestAndAudit();
+      onAudit?.(this.done);
+      if (stopWhen?.(tally)) break;
+    }
+    return tally;
+  }
+
+  private async open() {
+    const {server, orders} = this;
+    if (onPostgres) {
+      // The database never crashes here, so waiting for its disk would show nothing.
+      const name = new URL(server.postgres!.url).pathname.slice(1);
+      await sql`alter database ${sql.id(name)} set synchronous_commit = off`.execute(server.ctx.db);
+    }
+    await server.restart();
+    await this.world.town.populate(this.population);
+    for (const person of this.world.town.people) {
+      const topUp = orders.throughProvider('topup', person, 2 * AMOUNT_LIMIT, 'completes');
+      this.referee.deliver(submit(topUp));
     }
     await this.finishRequests();
-    await this.pause(LONGEST_POLL_WAIT, false);
+    await this.pause(LONGEST_POLL_WAIT);
+    await this.world.town.refreshTokens();
+  }
 
-    let auditedAt = 0;
-    for (let round = 1; this.done < operations; round += 1) {
-      this.troubleProvider(true);
-      const size = this.world.people.length * OPERATIONS_PER_PERSON_IN_A_ROUND;
-      const end = Math.min(operations, this.done + size);
-      while (this.done < end) this.operate();
-      await this.finishRequests();
-      if (round % ROUNDS_BETWEEN_RESTARTS === 0) await this.restart();
-      await this.pause(this.dice.pick(PAUSES));
-      if (this.done < Math.min(operations, auditedAt + OPERATIONS_BETWEEN_AUDITS)) continue;
-      await this.comeToRestAndAudit();
-      auditedAt += OPERATIONS_BETWEEN_AUDITS;
-      onAudit?.(this.done);
+  private async playRound(upset: (typeof UPSETS)[number]) {
+    await this.sendOrders();
+    if (upset === 'restart') {
+      this.referee.count('server: restarted');
+      await this.server.restart();
+    }
+    await this.letTimePass(upset === 'crash in settling');
+
+    this.world.provider.suffer();
+    await this.incidents.contradict();
+    await this.server.tick();
+    await this.decideReviews(50);
+
+    await this.world.town.refreshTokens();
+    await this.runRaces(upset === 'crash in requests');
+  }
+
+  private async sendOrders() {
+    this.troubleProvider();
+    const size = this.population * OPERATIONS_PER_PERSON_IN_A_ROUND;
+    const end = Math.min(this.options.operations, this.done + size);
+    while (this.done < end) {
+      this.network.send(this.orders.next());
+      if (++this.done % OPERATIONS_BETWEEN_SAFEGUARDS === 0) this.incidents.changeSafeguard();
+    }
+    await this.finishRequests();
+  }
+
+  private async letTimePass(withCrash: boolean) {
+    this.troubleProvider();
+    const milliseconds = this.dice.pick(PAUSES);
+    if (!withCrash) return this.pause(milliseconds);
+    const {size} = this.model.money.awaited;
+    await this.crash('settling', size, () => this.server.tick(milliseconds));
+    await this.pause(0);
+  }
+
+  private async runRaces(withCrash: boolean) {
+    const races = this.races.plan();
+    await this.finishRequests();
+    await (withCrash ? this.raceIntoCrash(races) : this.race(races));
+    await this.finishRequests();
+  }
+
+  private start(races: Race[]) {
+    this.done += races.flatMap(race => race.messages).filter(({kind}) => kind === 'submit').length;
+    return Promise.all(races.map(race => this.referee.start(race)));
+  }
+
+  private async race(races: Race[]) {
+    const outcomes = await this.start(races);
+    races.forEach((race, index) => this.referee.judge(race, outcomes[index]!));
+  }
+
+  private async raceIntoCrash(planned: Race[]) {
+    const races = planned.map(race => ({...race, messages: race.messages.filter(leavesTrace)}));
+    const replies = await this.crash('requests', 2 * races.length, () => this.start(races));
+    for (const [index, race] of races.entries()) {
+      const lost = await this.referee.judgeAfterCrash(race, replies[index]!);
+      for (const message of lost) this.network.delay(message);
     }
   }
 
-  private count(event: string) {
-    this.tally[event] = (this.tally[event] ?? 0) + 1;
+  /** `transactions` is about how many the work will commit. */
+  private async crash<Result>(what: string, transactions: number, work: () => Promise<Result>) {
+    const count = 1 + this.dice.below(Math.max(1, transactions) * STATEMENTS_PER_TRANSACTION);
+    const moment = this.dice.pick([
+      {statement: /./, count},
+      {statement: /commit$/, count: Math.ceil(count / STATEMENTS_PER_TRANSACTION)},
+    ]);
+    const {result, interrupted} = await this.power.cutDuring(moment, work);
+    this.referee.count(`server: crashed ${interrupted ? 'during' : 'after'} ${what}`);
+    this.world.provider.suffer();
+    return result;
   }
 
-  /** One new order, and whatever the network has kept back until now. */
-  private operate() {
-    this.done += 1;
-    this.transmit({kind: 'submit', order: this.orders.next()});
-    const due = this.delayed.filter(({dueAt}) => dueAt <= this.done);
-    this.delayed = this.delayed.filter(({dueAt}) => dueAt > this.done);
-    for (const {message} of due) this.transmit(message);
-  }
-
-  private delay(message: Message) {
-    const wait = this.dice.below(this.dice.pick([5, 20 * this.world.people.length]));
-    this.delayed.push({message, dueAt: this.done + wait});
-  }
-
-  private transmit(message: Message) {
-    const {order} = message;
-    const hasKey = order.action !== 'reversal' && order.action !== 'hosted_payment';
-    const fate = this.dice.weighted(FATES);
-    this.count(`network: ${fate}`);
-    if (fate === 'late') this.delay(message);
-    else if (fate !== 'request_lost') this.deliver(message, fate === 'repeated' && hasKey);
-    if (fate === 'repeated') this.delay(message);
-    else if (fate !== 'delivered') {
-      // Having heard nothing, the person sends it again, cancels it or asks about it.
-      const kind = hasKey ? this.dice.pick(['submit', 'cancel', 'lookUp'] as const) : 'submit';
-      this.delay({kind, order});
-    }
-  }
-
-  private predict({kind, order}: Message) {
-    if (kind !== 'submit') return this.model[kind](order.key);
-    const isNew = !this.model.statuses.has(order);
-    const outcome = this.model.submit(order, this.server.clock.now().getTime());
-    const accepted = this.model.statuses.has(order);
-    if (isNew && accepted && order.action === 'transfer') this.orders.noteTransfer(order);
-    return order.action === 'hosted_payment' && accepted ? 'accepted' : outcome;
-  }
-
-  private deliver(message: Message, withTwin = false) {
-    const {kind, order} = message;
-    const name = kind === 'submit' ? order.action : kind;
-    const expected = this.predict(message);
-    this.count(`${name}: ${expected}`);
-    const people = [order.userId, order.payeeId ?? order.userId];
-    this.enqueue(people, `${name} with key ${order.key}`, expected, async () => {
-      const copies = Array.from({length: withTwin ? 2 : 1}, () => this.world[kind](order));
-      return [...new Set(await Promise.all(copies))].join(' and ');
+  private troubleProvider() {
+    const {dice, referee} = this;
+    const fault = dice.chance(40) ? dice.pick(PROVIDER_FAULTS) : undefined;
+    if (fault) referee.count(`provider: ${fault}`);
+    this.world.provider.suffer({
+      fault,
+      methods: dice.pick([['POST'], ['GET'], ['POST', 'GET']]),
+      salt: dice.uuid(),
+      count: event => referee.count(event),
     });
   }
 
-  private enqueue(people: string[], name: string, expected: string, send: () => Promise<string>) {
-    const answered = Promise.all(people.map(id => this.lastRequestOf.get(id)))
-      .then(send)
-      .catch(String)
-      .then(found => {
-        if (found === expected) return;
-        this.faults.push(`replies match the model's: ${name} got ${found}, not ${expected}`);
-      });
-    for (const id of people) this.lastRequestOf.set(id, answered);
-  }
-
   private async finishRequests() {
-    await Promise.all(this.lastRequestOf.values());
+    await this.referee.finish();
     await this.server.ctx.background.idle();
-    await this.stopIfFaulty();
-  }
-
-  /** Calls race each other, so a fault lasts for a spell and does not depend on their order. */
-  private troubleProvider(troubled: boolean) {
-    const fault = troubled && this.dice.chance(40) ? this.dice.pick(PROVIDER_FAULTS) : undefined;
-    const methods = this.dice.pick([['POST'], ['GET'], ['POST', 'GET']]);
-    const salt = this.dice.uuid();
-    if (fault) this.count(`provider: ${fault}`);
-    this.server.app.sandbox!.provider!.faults = {
-      call: ({method}) => (methods.includes(method) ? fault : undefined),
-      callback: ({amount, callbackUrl}, times) => {
-        // The port of a server that has since restarted may now be another program's.
-        if (!callbackUrl?.startsWith(`${this.server.url}/`)) return 0;
-        const copies = troubled ? new Dice(salt + amount).pick([0, 1, 1, 2]) : 1;
-        if (copies !== 1) this.count(copies ? 'callback: repeated' : 'callback: lost');
-        return copies * times;
-      },
-    };
-  }
-
-  private async restart() {
-    this.count('server: restarted');
-    await this.server.restart();
+    await this.stopOn([]);
   }
 
   /** The server decides when a verdict arrives, and the model what it must be. */
-  private async pause(milliseconds: number, troubled = true) {
-    this.troubleProvider(troubled);
+  private async pause(milliseconds: number) {
     await this.server.tick(milliseconds);
-    const waiting = await readPending(this.server);
-    for (const order of this.model.pending) {
-      if (waiting.has(this.world.labelOf(order))) continue;
-      this.count(`${order.action} settled: ${this.model.settle(order)}`);
+    const awaited = await readAwaited(this.server);
+    for (const order of [...this.model.money.awaited.keys()]) {
+      const isStuck = order.verdict === 'stalls' && milliseconds === DAY;
+      if (isStuck || !awaited.has(this.world.labelOf(order))) this.incidents.hear(order);
     }
-    this.faults.push(...(await checkBalances(this.server, this.model)));
-    await this.stopIfFaulty();
-    await this.world.refreshTokens();
+    await this.stopOn(await checkBalances(this.server, this.model));
+  }
+
+  private async decideReviews(percent: number) {
+    await this.stopOn(await checkReviews(this.server, this.model, this.world));
+    await this.incidents.workReviewQueue(percent);
+    await this.finishRequests();
   }
 
   private async comeToRestAndAudit() {
-    this.troubleProvider(false);
-    for (const {message} of this.delayed.splice(0)) this.deliver(message);
+    this.network.flush();
     await this.finishRequests();
     // At worst: send again, learn the verdict and ask for a refund, then learn of the refund.
-    for (let step = 0; step < 3; step += 1) await this.pause(LONGEST_POLL_WAIT, false);
-    this.faults.push(...(await checkAtRest(this.server)));
-    this.faults.push(...(await checkBooks(this.server, this.model, this.world)));
-    await this.stopIfFaulty();
+    for (let step = 0; step < 3; step += 1) await this.pause(LONGEST_POLL_WAIT);
+    await this.pause(DAY);
+    await this.decideReviews(100);
+    await this.world.provider.finishRefunds();
+    await this.pause(LONGEST_POLL_WAIT);
+    await this.world.town.refreshTokens();
     await sql`analyze`.execute(this.server.ctx.db);
+    await this.stopOn(await checkAtRest(this.server));
+    await this.stopOn(await checkBooks(this.server, this.model, this.world));
   }
 
-  private async stopIfFaulty() {
-    if (this.faults.length === 0) return;
-    const books = await checkBooks(this.server, this.model, this.world);
-    const faults = new Set([...this.faults.slice(0, 5), ...books]);
-    throw new Error([`After ${this.done} operations, these rules broke:`, ...faults].join('\n'));
+  private async stopOn(found: string[]) {
+    const faults = [...this.referee.faults.slice(0, 5), ...found];
+    if (faults.length === 0) return;
+    const all = new Set([...faults, ...(await checkBooks(this.server, this.model, this.world))]);
+    throw new Error([`After ${this.done} operations, these rules broke:`, ...all].join('\n'));
   }
 }
 
 /** Returns how often each thing happened. A failure says how to run it again. */
 export async function simulate(server: TestServer, options: Options) {
-  const simulation = new Simulation(server, options);
   try {
-    if (onPostgres) {
-      // The database never crashes here, so waiting for its disk would show nothing.
-      const name = new URL(server.postgres!.url).pathname.slice(1);
-      await sql`alter database ${sql.id(name)} set synchronous_commit = off`.execute(server.ctx.db);
-      await server.restart();
-    }
-    await simulation.run();
-    return simulation.tally;
+    return await new Simulation(server, options).run();
   } catch (cause) {
     const again = `SIMULATION_SEED=${options.seed} SIMULATION_OPERATIONS=${options.operations}`;
     throw new Error(`The simulation failed with ${again}\n${String(cause)}`, {cause});
