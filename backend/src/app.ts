@@ -51,6 +51,9 @@ export const features: Feature[] = [
   assistant,
 ];
 
+// A connection that finds the system's queue full waits a second or more to be refused.
+const BACKLOG = 4096;
+
 export interface AppOptions {
   sandbox: boolean;
   dataDir: string;
@@ -103,7 +106,8 @@ export async function createApp(options: AppOptions): Promise<App> {
   config.env = {...env, ...sandbox?.settings};
 
   const background = new Background(log);
-  const sockets = new Sockets(clock, pool && new Peers(pool, log));
+  const peers = pool && new Peers(pool, log, config.databaseTimeoutMs / 2);
+  const sockets = new Sockets(clock, config.maxSockets, peers);
   const ctx: Context = {
     config,
     db,
@@ -132,7 +136,7 @@ export async function createApp(options: AppOptions): Promise<App> {
     api,
     sandbox,
     async listen(port, host) {
-      const address = await api.listen({port, host});
+      const address = await api.listen({port, host, backlog: BACKLOG});
       config.publicUrl ||= address;
       for (const {name, runDue} of features)
         if (runDue) background.addJob(name, () => runDue(ctx, clock.now()));

@@ -1,6 +1,7 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {expect, it} from 'vitest';
 import {BatchQueue} from './batch-queue';
+import {Problem} from './problem';
 
 async function batchesOf(count: number, lanes: number) {
   const sizes: number[] = [];
@@ -34,4 +35,24 @@ it('fails only the request that spoils a batch', async () => {
   });
   const outcomes = await Promise.allSettled(['first', 'bad', 'last'].map(each => queue.add(each)));
   expect(outcomes.map(({status}) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+});
+
+it('refuses all that wait after one try when the database is away, and then goes on', async () => {
+  let tries = 0;
+  const queue = new BatchQueue<number, number>(
+    async batch => {
+      if (++tries === 1) throw new Problem('busy');
+      return batch;
+    },
+    {maxBatch: 2},
+  );
+  const outcomes = await Promise.allSettled([1, 2, 3, 4, 5].map(each => queue.add(each)));
+  expect([tries, outcomes.map(({status}) => status)]).toEqual([1, Array(5).fill('rejected')]);
+  expect(await queue.add(6)).toBe(6);
+});
+
+it('refuses what does not fit in its queue', async () => {
+  const queue = new BatchQueue<number, number>(async batch => batch, {maxWaiting: 2});
+  const outcomes = await Promise.allSettled([1, 2, 3].map(each => queue.add(each)));
+  expect(outcomes).toMatchObject([{value: 1}, {value: 2}, {reason: {code: 'busy'}}]);
 });

@@ -1,5 +1,5 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
-import {Problem} from './problem';
+import {Problem, toProblem} from './problem';
 
 interface Waiting<Request, Result> {
   request: Request;
@@ -67,7 +67,10 @@ export class BatchQueue<Request, Result> {
       const results = await this.handle(batch.map(({request}) => request));
       batch.forEach(({resolve}, index) => resolve(results[index] as Result));
     } catch (error) {
-      if (batch.length === 1) batch[0]?.reject(error);
+      // With the database away, each retry and each later batch would wait out its own timeout.
+      if (toProblem(error).code === 'busy')
+        for (const {reject} of [...batch, ...this.waiting.splice(0)]) reject(error);
+      else if (batch.length === 1) batch[0]?.reject(error);
       else for (const single of batch) await this.settle([single]);
     }
   }

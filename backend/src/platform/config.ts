@@ -1,5 +1,6 @@
 import {amountMinorSchema, DEFAULT_HOURLY_LIMIT, isCurrencyCode} from '@amps/core';
 import {z} from 'zod';
+import {SECOND} from './clock';
 import {readSettings, type Environment} from './settings';
 
 export interface Config {
@@ -8,6 +9,7 @@ export interface Config {
   dataDir: string;
   databaseUrl: string | undefined;
   databasePoolSize: number;
+  databaseTimeoutMs: number;
   /** With no closing slash. Unless set, the sandbox fills it in once it is listening. */
   publicUrl: string;
   tokenSecret: string;
@@ -16,6 +18,7 @@ export interface Config {
   hourlyLimit: number;
   requestsPerMinute: number;
   maxRequestsInFlight: number;
+  maxSockets: number;
   trustedProxies: string[];
   metricsPort: number | undefined;
   metricsHost: string;
@@ -55,10 +58,12 @@ const origin = (protocol: RegExp, error: string): z.ZodType<string, string> =>
 
 const sharedSettings = z.object({
   AMPS_DATABASE_POOL: count.min(2).default(16),
+  AMPS_DATABASE_TIMEOUT: count.max(3600).default(20),
   AMPS_AMOUNT_LIMITS: amountLimits.default({}),
   AMPS_HOURLY_LIMIT: count.default(DEFAULT_HOURLY_LIMIT),
   AMPS_REQUESTS_PER_MINUTE: count.default(6000),
   AMPS_MAX_IN_FLIGHT: count.default(2000),
+  AMPS_MAX_SOCKETS: count.default(10_000),
   AMPS_TRUSTED_PROXIES: list
     .pipe(
       z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be addresses or ranges')),
@@ -97,6 +102,7 @@ export function loadConfig(sandbox: boolean, dataDir: string, env: Environment):
     dataDir,
     databaseUrl: values.DATABASE_URL,
     databasePoolSize: values.AMPS_DATABASE_POOL,
+    databaseTimeoutMs: values.AMPS_DATABASE_TIMEOUT * SECOND,
     publicUrl: values.AMPS_PUBLIC_URL,
     tokenSecret: values.AMPS_TOKEN_SECRET,
     pinPepper: values.AMPS_PIN_PEPPER,
@@ -104,6 +110,7 @@ export function loadConfig(sandbox: boolean, dataDir: string, env: Environment):
     hourlyLimit: values.AMPS_HOURLY_LIMIT,
     requestsPerMinute: values.AMPS_REQUESTS_PER_MINUTE,
     maxRequestsInFlight: values.AMPS_MAX_IN_FLIGHT,
+    maxSockets: values.AMPS_MAX_SOCKETS,
     trustedProxies: values.AMPS_TRUSTED_PROXIES,
     metricsPort: values.AMPS_METRICS_PORT,
     metricsHost: values.AMPS_METRICS_HOST,

@@ -41,8 +41,8 @@ export function invalidFields(errors: {field: string; message: string}[]): Probl
   return new Problem('invalid_request', {detail, errors: first});
 }
 
-// PostgreSQL's classes for a lost connection, a full server and a shutdown, then Node's own.
-const unreachable = /^(08|53|57P|ECONNREFUSED|ECONNRESET|EPIPE)/;
+// PostgreSQL's codes for a lost connection, a full server, a shutdown and a timeout, then Node's own.
+const unreachable = /^(08|53|57|25P03|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH)/;
 // The driver gives these no code.
 const cutOff = /^(Connection terminated|Client has encountered a connection error)/;
 

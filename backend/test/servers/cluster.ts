@@ -35,6 +35,7 @@ export async function startCluster() {
   return {
     start,
     crash,
+    socketFile: join(folder, '.s.PGSQL.5432'),
     urlOf: (database: string) => `postgres://postgres@/${database}?host=${folder}`,
     client: (tool: string, ...args: string[]) => run(join(bin, tool), args, options),
     remove: () => crash().finally(() => rmSync(folder, {recursive: true, force: true})),

@@ -7,7 +7,7 @@ import {createApp, features, type App} from '../../src/app';
 import {account} from '../../src/ledger';
 import {DAY, HOUR, MINUTE, SECOND} from '../../src/platform/clock';
 import {spendRateLimit} from '../../src/platform/rate-limit';
-import {Client, onPostgres, randomPhone, TestServer, useTestServer, type TestUser} from '..';
+import {Client, onPostgres, randomPhone, useTestServer, type TestServer, type TestUser} from '..';
 import {fundingOf} from '../funding';
 import {uploadTestImage} from '../images';
 import {useLiveSettings} from '../live';
@@ -94,6 +94,7 @@ describe.runIf(onPostgres)('due work, with two servers ticking at once', () => {
 
   it('is covered here for every feature that has any', () => {
     expect(features.filter(({runDue}) => runDue).map(({name}) => name)).toEqual([
+      'auth',
       'funding',
       'media',
       'chat',
@@ -218,6 +219,21 @@ describe.runIf(onPostgres)('due work, with two servers ticking at once', () => {
     expect(await server.ctx.db.selectFrom('media').select('id').execute()).toEqual([
       {id: kept!.id},
     ]);
+  });
+
+  it("closes a signed-out device's socket, though the sign-out's event was lost", async () => {
+    const user = await server.signUp({pin: false});
+    const otherDevice = await user.signInAgain();
+    const [ended, kept] = [
+      await new Client(twin, user.tokens).connect(),
+      await new Client(twin, otherDevice.tokens).connect(),
+    ];
+    vi.spyOn(server.ctx.sockets, 'disconnectSession').mockReturnValueOnce();
+    await user.ok('POST', '/auth/sign-out');
+    await pollTogether(30 * SECOND);
+    await expect.poll(() => ended.connected).toBe(false);
+    expect(twin.app.ctx.sockets.sessionIds()).toHaveLength(1);
+    expect(kept.connected).toBe(true);
   });
 
   it('clears the counters that have run out, and no other', async () => {

@@ -1,14 +1,51 @@
 import {join} from 'node:path';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
-import {signUp, type TestUser} from '../client';
+import {joinChat} from '../chatting';
+import {signUp, type Reply, type TestUser} from '../client';
 import {onPostgres} from '../postgres';
 import {startCluster} from './cluster';
 import {startLoad} from './load';
 import {ServerPair, via} from './pair';
+import {startRelay} from './relay';
+
+const listenOnBoth = (pair: ServerPair, user: TestUser) =>
+  Promise.all([pair.first, pair.second].map(server => via(server, user).connect()));
+
+function refusalsOf(failures: (Reply | 'no reply')[]) {
+  const kinds = failures.map(reply =>
+    reply === 'no reply'
+      ? reply
+      : `${reply.status} ${reply.body.code} ${reply.headers.get('retry-after')}`,
+  );
+  return [...new Set(kinds)];
+}
+
+/** A payment, a message and a sign-out on each server reach the other's sockets, once each. */
+async function expectEventsToCross(pair: ServerPair, payer: TestUser) {
+  for (const server of [pair.first, pair.second]) {
+    const listener = await signUp(server, {pin: false});
+    const sockets = await listenOnBoth(pair, listener);
+    const sender = via(server, payer);
+    const payment = (await sender.send(listener, 100)).body;
+    const conversation = await sender.ok('POST', '/conversations', {userId: listener.id});
+    const message = await (await joinChat(sender, conversation.id)).say('Did it arrive?');
+    for (const {received} of sockets) {
+      await expect
+        .poll(() => received('wallet:update'))
+        .toMatchObject([{transaction: {id: payment.id}}]);
+      await expect
+        .poll(() => received('message:new').filter(({kind}) => kind === 'text'))
+        .toMatchObject([{id: message.id}]);
+    }
+    await listener.ok('POST', '/auth/sign-out');
+    await expect.poll(() => sockets.map(({connected}) => connected)).toEqual([false, false]);
+  }
+}
 
 describe.runIf(onPostgres)('two processes under load', () => {
   const pair = new ServerPair();
   let cluster: Awaited<ReturnType<typeof startCluster>>;
+  let relay: Awaited<ReturnType<typeof startRelay>>;
   let payers: TestUser[];
   let payee: TestUser;
 
@@ -19,12 +56,13 @@ describe.runIf(onPostgres)('two processes under load', () => {
     for (const payer of payers) await payer.enrolDeviceKey();
     payee = await signUp(pair.first);
   });
-  afterAll(() => pair.close().finally(() => cluster.remove()));
+  afterAll(async () => {
+    relay?.close();
+    await pair.close().finally(() => cluster.remove());
+  });
 
   it('lose nothing when PostgreSQL crashes, and resume by themselves', async () => {
-    const listen = () =>
-      Promise.all([pair.first, pair.second].map(server => via(server, payee).connect()));
-    const oldSockets = await listen();
+    const oldSockets = await listenOnBoth(pair, payee);
     const load = await startLoad(pair, payers, payee);
     await load.progress();
     await cluster.crash();
@@ -36,33 +74,55 @@ describe.runIf(onPostgres)('two processes under load', () => {
     }
     await load.progress();
     await load.stopAndCheck();
-    const refusals = load.failures.map(reply =>
-      reply === 'no reply'
-        ? reply
-        : `${reply.status} ${reply.body.code} ${reply.headers.get('retry-after')}`,
-    );
-    expect([...new Set(refusals)]).toEqual(['503 busy 1']);
+    expect(refusalsOf(load.failures)).toEqual(['503 busy 1']);
 
     await expect.poll(() => oldSockets.map(({connected}) => connected)).toEqual([false, false]);
-    const sockets = await listen();
-    for (const server of [pair.first, pair.second]) {
-      const {id} = (await via(server, payers[0]!).send(payee, 100)).body;
-      for (const socket of sockets) {
-        await expect
-          .poll(() => socket.received('wallet:update').map(({transaction}) => transaction.id))
-          .toContain(id);
-      }
-    }
+    await expectEventsToCross(pair, payers[0]!);
   });
 
-  it('lose nothing when one is killed, and repeat no transfer', async () => {
+  it('lose nothing when one is killed, and repeat no transfer or message', async () => {
     const load = await startLoad(pair, payers, payee);
     await load.progress();
     await pair.second.stop('SIGKILL');
     await load.progress();
     await load.stopAndCheck();
-    expect([...new Set(load.failures)]).toEqual(['no reply']);
+    expect(refusalsOf(load.failures)).toEqual(['no reply']);
     expect(await pair.operate(['audit'])).toMatchObject({code: 0});
+  });
+
+  describe('when the network between one of them and PostgreSQL goes silent', () => {
+    beforeAll(async () => {
+      relay = await startRelay(cluster.socketFile);
+      await pair.startSecond({
+        DATABASE_URL: `postgres://postgres@127.0.0.1:${relay.port}/postgres`,
+        AMPS_DATABASE_TIMEOUT: '3',
+      });
+    });
+    afterAll(() => pair.second.stop('SIGKILL'));
+
+    it('it refuses, lets go of its locks, and resumes on new connections', async () => {
+      const load = await startLoad(pair, payers, payee);
+      const oldSocket = await via(pair.second, payee).connect();
+      await load.progress();
+      relay.cutAll();
+      try {
+        expect(refusalsOf([await via(pair.second, payee).get('/wallet')])).toEqual(['503 busy 1']);
+        await load.progress();
+      } finally {
+        relay.mend();
+      }
+      await expect.poll(() => oldSocket.connected).toBe(false);
+      await load.stopAndCheck();
+      expect(refusalsOf(load.failures)).toEqual(['503 busy 1']);
+      await expectEventsToCross(pair, payers[0]!);
+    });
+
+    it('it notices if only its listener has gone deaf', async () => {
+      const oldSocket = await via(pair.second, payee).connect();
+      relay.cutListeners();
+      await expect.poll(() => oldSocket.connected).toBe(false);
+      await expectEventsToCross(pair, payers[0]!);
+    });
   });
 
   it('give a backup that restores to a sound ledger, which serves again', async () => {

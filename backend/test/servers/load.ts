@@ -2,14 +2,16 @@ import {randomUUID} from 'node:crypto';
 import {setTimeout as pause} from 'node:timers/promises';
 import {expect, onTestFinished} from 'vitest';
 import type {Reply, TestUser} from '../client';
+import {startChatLoad} from './chat-load';
 import {via, type ServerPair} from './pair';
 
 const AMOUNT = 10;
 const RETRY_MS = 50;
 
-/** Payers who send without a break, and repeat an unanswered transfer on the other server. */
+/** Payers who send without a break, and repeat an unanswered transfer on the other server. Others chat. */
 export async function startLoad(pair: ServerPair, payers: TestUser[], payee: TestUser) {
   const balances = () => Promise.all([payee, ...payers].map(user => user.balance()));
+  const chat = await startChatLoad(pair);
   const before = await balances();
   const acknowledged: {payer: TestUser; id: string; key: string}[] = [];
   const failures: (Reply | 'no reply')[] = [];
@@ -45,11 +47,12 @@ export async function startLoad(pair: ServerPair, payers: TestUser[], payee: Tes
     async progress() {
       const goal = acknowledged.length + 20;
       await expect.poll(() => acknowledged.length, {timeout: 60_000}).toBeGreaterThan(goal);
+      await chat.progress();
     },
     /** Each acknowledged transfer is there, and no money moved besides. */
     async stopAndCheck() {
       stopping = true;
-      await Promise.all(workers);
+      await Promise.all([...workers, chat.stopAndCheck()]);
       for (const {payer, id, key} of acknowledged) {
         expect(await payer.ok('GET', `/transactions/by-key/${key}`)).toMatchObject({
           id,

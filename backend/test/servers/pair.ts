@@ -27,9 +27,9 @@ export class ServerPair {
     await this.startSecond();
   }
 
-  async startSecond() {
+  async startSecond(settings: Record<string, string> = {}) {
     const provider = readFileSync(join(this.dataDir, 'sandbox/provider-url'), 'utf8');
-    this.second = await this.serve({AMPS_SANDBOX_PROVIDER_URL: provider});
+    this.second = await this.serve({AMPS_SANDBOX_PROVIDER_URL: provider, ...settings});
   }
 
   async serve(settings: Record<string, string> = {}) {

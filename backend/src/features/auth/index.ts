@@ -1,6 +1,7 @@
 import type {Feature} from '../../platform/feature';
 import {closeCodeSenders} from './codes';
 import {endSessions} from './devices';
+import {closeEndedSockets} from './ended-sockets';
 import {wellKnownRoutes} from './relying-party';
 import {authRoutes} from './routes';
 import {authSettings} from './settings';
@@ -19,6 +20,7 @@ export const auth: Feature = {
     authRoutes(api, ctx);
     wellKnownRoutes(api, ctx);
   },
+  runDue: closeEndedSockets,
   async eraseAccount(ctx, tx, userId) {
     await endSessions(ctx, tx, userId);
     await tx.deleteFrom('passkeys').where('userId', '=', userId).execute();

@@ -1,9 +1,19 @@
 import {imageSizeSchema, type ImageSize} from '@amps/core';
-import {mkdir, open, readFile, rm} from 'node:fs/promises';
+import {randomUUID} from 'node:crypto';
+import {mkdir, open, rm, type FileHandle} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 
 function pathOf(dataDir: string, id: string, size: ImageSize): string {
   return join(dataDir, 'media', id.slice(-2), `${id}-${size}.jpg`);
+}
+
+/** A file without a name, so that not even a crash leaves it behind. */
+export async function openScratchFile(dataDir: string): Promise<FileHandle> {
+  const path = join(dataDir, 'media', randomUUID());
+  await mkdir(dirname(path), {recursive: true, mode: 0o700});
+  const file = await open(path, 'w+', 0o600);
+  await rm(path);
+  return file;
 }
 
 export async function writeFiles(
@@ -25,13 +35,13 @@ export async function writeFiles(
   }
 }
 
-export async function readImageFile(
+export async function openImageFile(
   dataDir: string,
   id: string,
   size: ImageSize,
-): Promise<Buffer | null> {
+): Promise<FileHandle | null> {
   try {
-    return await readFile(pathOf(dataDir, id, size));
+    return await open(pathOf(dataDir, id, size));
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
     throw error;

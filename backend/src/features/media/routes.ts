@@ -16,7 +16,7 @@ import type {Api} from '../../platform/http';
 import {invalidFields, notFound, Problem} from '../../platform/problem';
 import {lockUser} from '../people';
 import {maySee, setAttachments} from './attachments';
-import {readImageFile} from './files';
+import {openImageFile} from './files';
 import {upload} from './uploads';
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
@@ -41,7 +41,9 @@ export async function mediaRoutes(api: Api, ctx: Context): Promise<void> {
       },
     },
     request =>
-      upload(ctx, {ownerId: request.caller.userId, clientId: request.query.clientId}, () =>
+      upload(
+        ctx,
+        {ownerId: request.caller.userId, clientId: request.query.clientId},
         receiveFile(request),
       ),
   );
@@ -51,9 +53,13 @@ export async function mediaRoutes(api: Api, ctx: Context): Promise<void> {
     {schema: {summary: 'An image, as JPEG', params: idParamsSchema, querystring: imageQuerySchema}},
     async ({caller, params, query}, reply) => {
       const allowed = await maySee(ctx.db, caller.userId, params.id);
-      const image = allowed && (await readImageFile(ctx.config.dataDir, params.id, query.size));
+      const image = allowed && (await openImageFile(ctx.config.dataDir, params.id, query.size));
       if (!image) throw notFound();
-      return reply.header('cache-control', CACHE_FOR_A_WEEK).type('image/jpeg').send(image);
+      const {size} = await image.stat();
+      return reply
+        .headers({'cache-control': CACHE_FOR_A_WEEK, 'content-length': size})
+        .type('image/jpeg')
+        .send(image.createReadStream());
     },
   );
 
@@ -76,20 +82,25 @@ export async function mediaRoutes(api: Api, ctx: Context): Promise<void> {
   );
 }
 
-async function receiveFile(request: FastifyRequest): Promise<Buffer> {
+function notOneFile(): Problem {
+  return invalidFields([
+    {field: 'file', message: 'must be one whole file, sent as multipart/form-data'},
+  ]);
+}
+
+async function* receiveFile(request: FastifyRequest): AsyncGenerator<Buffer> {
   if (Number(request.headers['content-length']) > IMAGE_LIMITS.bytes + MULTIPART_OVERHEAD_BYTES) {
     throw new Problem('image_too_large');
   }
-  const file = await request.file().catch(() => undefined);
-  const bytes = await file?.toBuffer().catch(() => undefined);
-  // `toBuffer` does not always reject a file that was cut short at the limit.
-  if (file?.file.truncated) throw new Problem('image_too_large');
-  if (!bytes) {
-    throw invalidFields([
-      {field: 'file', message: 'must be one whole file, sent as multipart/form-data'},
-    ]);
+  // The parser would wait for ever on a request whose client has already gone.
+  const part = request.raw.destroyed ? undefined : await request.file().catch(() => undefined);
+  if (!part) throw notOneFile();
+  try {
+    for await (const chunk of part.file) yield chunk as Buffer;
+  } catch {
+    if (!part.file.truncated) throw notOneFile();
   }
-  return bytes;
+  if (part.file.truncated) throw new Problem('image_too_large');
 }
 
 function setProfilePhoto(ctx: Context, userId: string, mediaIds: string[]): Promise<ProfilePhoto> {

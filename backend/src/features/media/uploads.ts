@@ -1,5 +1,6 @@
 import type {Media} from '@amps/core';
 import {sql} from 'kysely';
+import {writeFile, type FileHandle} from 'node:fs/promises';
 import pLimit from 'p-limit';
 import {after, DAY} from '../../platform/clock';
 import {perContext, type Context} from '../../platform/context';
@@ -7,8 +8,8 @@ import {violatesUnique} from '../../platform/database';
 import {Problem} from '../../platform/problem';
 import {newId} from '../../platform/random';
 import {spendRateLimit} from '../../platform/rate-limit';
-import {encodeImage, refusalOf} from './encode';
-import {writeFiles} from './files';
+import {encodeImage, refusalOf, type EncodedImage} from './encode';
+import {openScratchFile, writeFiles} from './files';
 import {toMedia} from './tables';
 
 interface UploadKey {
@@ -18,18 +19,18 @@ interface UploadKey {
 
 const UPLOADS = {name: 'uploads', max: 200, windowMs: DAY};
 const KEPT_UNATTACHED_MS = DAY;
-// Each upload is held in memory, and sharp shares its threads with PIN checks.
 const MAX_IN_FLIGHT = 64;
 const MAX_IN_FLIGHT_PER_USER = 8;
+// Only these hold an upload in memory, and sharp shares its threads with PIN checks.
 const ENCODERS = 2;
 
 const intakeOf = perContext(() => ({encoders: pLimit(ENCODERS), uploaders: [] as string[]}));
 
-/** `receive` reads the request's file. It is not called for an upload that has already arrived. */
+/** `chunks` is not read for an upload that has already arrived. */
 export async function upload(
   ctx: Context,
   key: UploadKey,
-  receive: () => Promise<Buffer>,
+  chunks: AsyncIterable<Buffer>,
 ): Promise<Media> {
   const earlier = await renewUpload(ctx, key);
   if (earlier) return earlier;
@@ -42,18 +43,34 @@ export async function upload(
     await spendRateLimit(ctx, UPLOADS, key.ownerId).catch((error: unknown) => {
       throw error instanceof Problem ? new Problem('image_quota', error.facts) : error;
     });
-    return await store(ctx, key, await receive());
+    return await store(ctx, key, await receive(ctx, chunks));
   } finally {
     uploaders.splice(uploaders.indexOf(key.ownerId), 1);
   }
 }
 
-async function store(ctx: Context, key: UploadKey, bytes: Buffer): Promise<Media> {
+async function encode(file: FileHandle): Promise<EncodedImage> {
+  const {size} = await file.stat();
+  const {buffer: bytes} = await file.read(Buffer.alloc(size), 0, size, 0);
   const refusal = await refusalOf(bytes);
   if (refusal) throw new Problem(refusal);
-  const image = await intakeOf(ctx).encoders(() => encodeImage(bytes));
+  const image = await encodeImage(bytes);
   if (!image) throw new Problem('not_an_image');
+  return image;
+}
 
+/** An upload waits for its encoder on disk. */
+async function receive(ctx: Context, chunks: AsyncIterable<Buffer>): Promise<EncodedImage> {
+  const file = await openScratchFile(ctx.config.dataDir);
+  try {
+    await writeFile(file, chunks);
+    return await intakeOf(ctx).encoders(() => encode(file));
+  } finally {
+    await file.close();
+  }
+}
+
+async function store(ctx: Context, key: UploadKey, image: EncodedImage): Promise<Media> {
   // The row comes before the files and its clientId after, so a crash leaves only work for the sweep.
   const now = ctx.clock.now();
   const {width, height} = image;

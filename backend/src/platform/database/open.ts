@@ -34,7 +34,7 @@ async function connect(config: Config, log: Logger, mustExist: boolean): Promise
 export async function openDatabase(
   config: Config,
   log: Logger,
-  {engine, mustExist = false}: {engine?: Engine; mustExist?: boolean},
+  {engine, mustExist = false, manual}: {engine?: Engine; mustExist?: boolean; manual?: boolean},
 ): Promise<Database> {
   const database = engine ? {db: kyselyOn(engine)} : await connect(config, log, mustExist);
   try {
@@ -43,5 +43,11 @@ export async function openDatabase(
     await database.db.destroy();
     throw error;
   }
-  return database;
+  if (manual || !database.pool || !config.databaseUrl) return database;
+
+  // From here on it serves, so its statements have a time limit.
+  await database.db.destroy();
+  const {databaseUrl, databasePoolSize, databaseTimeoutMs} = config;
+  const pool = createPool(databaseUrl, databasePoolSize, log, databaseTimeoutMs);
+  return {db: kyselyOn(postgresEngine(pool)), pool};
 }

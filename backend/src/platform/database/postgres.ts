@@ -1,3 +1,4 @@
+import {Socket} from 'node:net';
 import pg from 'pg';
 import type {Logger} from 'pino';
 import {SECOND} from '../clock';
@@ -7,7 +8,27 @@ import {statementNameOf} from './prepared';
 
 const WAIT_FOR_CONNECTION = 10 * SECOND;
 
-export function createPool(url: string, size: number, log: Logger): pg.Pool {
+/** Without these, one connection that hangs would hold up its queue of requests for good. */
+function limitsFor(timeoutMs: number): pg.PoolConfig {
+  // By then PostgreSQL would have cancelled the statement, so the connection itself is dead.
+  const silenceMs = 1.5 * timeoutMs;
+  return {
+    connectionTimeoutMillis: Math.min(WAIT_FOR_CONNECTION, timeoutMs),
+    idleTimeoutMillis: timeoutMs,
+    stream() {
+      const socket = new Socket();
+      return socket.setTimeout(silenceMs, () => socket.destroy());
+    },
+    // A process that hangs must not keep other processes' payers locked.
+    onConnect: client =>
+      client.query(`
+        set statement_timeout = ${timeoutMs};
+        set idle_in_transaction_session_timeout = ${silenceMs}`),
+  };
+}
+
+/** A server gives `timeoutMs`. An audit or a migration takes as long as it needs. */
+export function createPool(url: string, size: number, log: Logger, timeoutMs?: number): pg.Pool {
   const types = new pg.TypeOverrides();
   for (const [id, parse] of Object.entries(typeParsers)) types.setTypeParser(Number(id), parse);
   const pool = new pg.Pool({
@@ -15,9 +36,10 @@ export function createPool(url: string, size: number, log: Logger): pg.Pool {
     max: size,
     types,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 30 * SECOND,
     connectionTimeoutMillis: WAIT_FOR_CONNECTION,
-    // A process that hangs must not keep other processes' payers locked.
-    idle_in_transaction_session_timeout: 60 * SECOND,
+    onConnect: client => client.query(`set idle_in_transaction_session_timeout = '60s'`),
+    ...(timeoutMs && limitsFor(timeoutMs)),
   });
   // Without these listeners, a database restart would end the process.
   pool.on('error', () => undefined);

@@ -4,6 +4,7 @@ import {after, MINUTE} from '../clock';
 import type {Context} from '../context';
 import {Problem} from '../problem';
 import type {Api} from './api';
+import {Capacity} from './capacity';
 
 // Whole mobile networks share an address.
 const USERS_BEHIND_ONE_ADDRESS = 10;
@@ -28,25 +29,24 @@ function createThrottle(ctx: Context): (subject: string, max: number) => void {
 export function guardRoutes(api: Api, ctx: Context, authenticate: Authenticate): void {
   const {maxRequestsInFlight, requestsPerMinute} = ctx.config;
   const throttle = createThrottle(ctx);
-  let inFlight = 0;
-  const finish = (): void => void (inFlight -= 1);
+  const capacity = new Capacity(api, maxRequestsInFlight);
 
   api.decorateRequest('caller');
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    if (inFlight >= maxRequestsInFlight) throw new Problem('busy');
-    inFlight += 1;
-    reply.raw.once('close', finish);
+    if (!reply.raw.socket) await capacity.waitForConnection(reply);
+    capacity.admit(reply);
 
-    const {access} = request.routeOptions.config;
+    const {access, url} = request.routeOptions.config;
     if (access === 'public' || request.is404) {
       return throttle(request.ip, requestsPerMinute * USERS_BEHIND_ONE_ADDRESS);
     }
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw new Problem('unauthorized');
-    request.caller = await authenticate(token);
+    request.caller = await capacity.holdDuring(request, authenticate(token));
     throttle(request.caller.userId, requestsPerMinute);
     if (!request.caller.hasProfile && access !== 'before-profile')
       throw new Problem('profile_required');
+    if (url.endsWith('.csv')) capacity.admitExport(reply, request.caller.userId);
   });
 }

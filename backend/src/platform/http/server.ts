@@ -47,7 +47,7 @@ function logRequests(api: Api, ctx: Context): void {
 }
 
 export async function createApi(ctx: Context, authenticate: Authenticate): Promise<Api> {
-  const {sandbox, trustedProxies, metricsPort} = ctx.config;
+  const {sandbox, trustedProxies, metricsPort, maxSockets, maxRequestsInFlight} = ctx.config;
   const api = Fastify({
     // Fastify's own lines quote the address.
     loggerInstance: ctx.log.child({}, {level: 'error'}),
@@ -55,11 +55,15 @@ export async function createApi(ctx: Context, authenticate: Authenticate): Promi
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     // Long enough for a photo on 3G.
     requestTimeout: 5 * MINUTE,
+    // A client that has stopped reading or writing gives up its place.
+    connectionTimeout: 2 * MINUTE,
     // Fastify's own refusal is no problem document, so a request that slips in is served.
     return503OnClosing: false,
     frameworkErrors: (error, _request, reply) => void sendProblem(ctx, reply, error),
   }).withTypeProvider<ZodTypeProvider>();
 
+  // Leaves room for idle connections, and for those that are being refused.
+  api.server.maxConnections = maxSockets + Math.max(10_000, 5 * maxRequestsInFlight);
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler((error, _request, reply) => sendProblem(ctx, reply, error));

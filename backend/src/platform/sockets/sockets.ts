@@ -15,9 +15,21 @@ type Delivery =
 
 const MAX_EVENT_BYTES = 64 * 1024;
 const MAX_SOCKETS_PER_USER = 50;
+const MAX_UNSENT_CHARACTERS = 2_000_000;
+const FULL = 'HTTP/1.1 503 Service Unavailable\r\nRetry-After: 1\r\nConnection: close\r\n\r\n';
 
 const userRoom = (userId: string): string => `user:${userId}`;
 const sessionRoom = (sessionId: string): string => `session:${sessionId}`;
+
+/** A client that falls this far behind does better to connect again and catch up. */
+function dropIfUnread(connection: UserSocket['conn']): void {
+  let unsent = 0;
+  connection.on('flush', () => (unsent = 0));
+  connection.on('packetCreate', ({data = ''}: {data?: string}) => {
+    unsent += data.length;
+    if (unsent > MAX_UNSENT_CHARACTERS) connection.close(true);
+  });
+}
 
 /** Events are hints, and can be lost or reordered. Clients catch up over REST on each connect. */
 export class Sockets {
@@ -25,11 +37,17 @@ export class Sockets {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
+    allowRequest: ({socket}, decide) => {
+      if (this.io.engine.clientsCount < this.maxSockets) decide(null, true);
+      // Socket.IO's own refusal is a 400.
+      else socket.on('error', () => undefined).end(FULL, () => socket.destroy());
+    },
   });
   private outgoing: Delivery[] = [];
 
   constructor(
     private readonly clock: Clock,
+    private readonly maxSockets: number,
     private readonly peers?: Peers,
   ) {
     peers?.join(this.io);
@@ -44,6 +62,7 @@ export class Sockets {
     onSocket: (socket: UserSocket) => void,
   ): void {
     this.io.attach(server);
+    this.io.engine.on('connection', dropIfUnread);
     this.io.use((socket, next) => {
       this.admit(socket, authenticate).then(next, (error: unknown) => {
         const problem = toProblem(error);
@@ -80,6 +99,11 @@ export class Sockets {
       payload,
       except: exceptSessionId && sessionRoom(exceptSessionId),
     });
+  }
+
+  /** The sign-ins that have a socket on this process. */
+  sessionIds(): string[] {
+    return [...this.io.sockets.sockets.values()].map(({data}) => data.sessionId);
   }
 
   disconnectSession(sessionId: string): void {
