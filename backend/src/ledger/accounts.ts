@@ -50,20 +50,27 @@ const findNames = prepare<{name: string}>(`select name from accounts where name 
 // Locks none unless at least $2 of them exist.
 const lockByName = prepare<LockedAccount>(`
   select id, name, balance_minor, entry_count from accounts
-  where name = any($1::text[])
-    and (select count(*) from accounts where name = any($1::text[])) >= $2
+  where id = any((select array_agg(id) from accounts where name = any($1::text[]) having count(*) >= $2)::bigint[])
   order by id for no key update`);
 
-/**
- * Opens any missing accounts, then locks them all in id order. Opening comes first because it can
- * wait for another transaction, which must not in turn be waiting for these locks.
- */
-export async function lockAccounts(tx: Tx, refs: AccountRef[]): Promise<LockedAccount[]> {
-  const missing = new Map(refs.map(each => [each.name, each]));
-  const names = [...missing.keys()];
+/** Locks them all in id order or, if any has yet to be opened, none. */
+export async function lockOpenAccounts(
+  tx: Tx,
+  refs: AccountRef[],
+): Promise<LockedAccount[] | undefined> {
+  const names = [...new Set(refs.map(({name}) => name))];
   if (names.length === 0) return [];
   const locked = await lockByName(tx, names, names.length);
-  if (locked.length > 0) return locked;
+  return locked.length > 0 ? locked : undefined;
+}
+
+/**
+ * Opens the missing accounts, then locks them all. Opening comes first because it can wait for
+ * another transaction, which must not in turn be waiting for these locks.
+ */
+export async function openAndLockAccounts(tx: Tx, refs: AccountRef[]): Promise<LockedAccount[]> {
+  const missing = new Map(refs.map(each => [each.name, each]));
+  const names = [...missing.keys()];
   for (const {name} of await findNames(tx, names)) missing.delete(name);
   await openMissing(
     tx,

@@ -1,6 +1,6 @@
 import type {Context} from '../platform/context';
 import {afterCommit, type Tx} from '../platform/database';
-import {lockAccounts} from './accounts';
+import {lockOpenAccounts, openAndLockAccounts} from './accounts';
 import {accountsOf, Books, type Movement} from './books';
 import {announce, changeOf} from './events';
 import {refuseMovement} from './refusals';
@@ -39,7 +39,10 @@ export async function advancePayment(
     .returningAll()
     .executeTakeFirstOrThrow(() => new Error(`Payment ${payment.id} changed since it was read`));
 
-  const books = new Books(await lockAccounts(tx, movements.flatMap(accountsOf)));
+  const refs = movements.flatMap(accountsOf);
+  const books = new Books(
+    (await lockOpenAccounts(tx, refs)) ?? (await openAndLockAccounts(tx, refs)),
+  );
   for (const movement of movements) {
     const refusal = refuseMovement(books, movement);
     if (refusal) throw refusal;

@@ -1,9 +1,9 @@
 import type {Context} from '../platform/context';
-import {afterCommit, prepare, type Tx} from '../platform/database';
+import {afterCommit, prepare, together, type Tx} from '../platform/database';
 import {Problem} from '../platform/problem';
-import {lockAccounts} from './accounts';
+import {lockOpenAccounts, openAndLockAccounts} from './accounts';
 import {accountsOf, Books} from './books';
-import {decideGroup, type Decision} from './decide';
+import {decideGroup, type Decision, type GroupState} from './decide';
 import {announce} from './events';
 import {readKeys} from './keys';
 import {readHourlyUse} from './limits';
@@ -24,6 +24,19 @@ function byId<Row extends {id: string}>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map(row => [row.id, row]));
 }
 
+/** Payees are read after the locks, so that an account which closed meanwhile is seen. */
+async function lockBooks(
+  tx: Tx,
+  orders: PaymentOrder[],
+): Promise<Pick<GroupState, 'books' | 'payees'>> {
+  const refs = orders.flatMap(order => movementOf(order) ?? []).flatMap(accountsOf);
+  const payeeIds = orders.flatMap(order => order.recipientId ?? []);
+  const [locked, payees] = await together(lockOpenAccounts(tx, refs), findPayees(tx, payeeIds));
+  if (locked) return {books: new Books(locked), payees: byId(payees)};
+  const books = new Books(await openAndLockAccounts(tx, refs));
+  return {books, payees: byId(await findPayees(tx, payeeIds))};
+}
+
 /** The one posting path. It locks paying users and then accounts, each in id order. */
 export async function postGroup(
   ctx: Context,
@@ -32,26 +45,17 @@ export async function postGroup(
 ): Promise<Decision[]> {
   const orders = requests.filter(request => request.kind === 'pay').map(({key}) => key);
   const userIds = requests.map(({key}) => key.senderId);
-  const payers = byId(await lockPayers(tx, userIds));
-  // Only the holder of a payer's lock can use her keys or her allowance. Reading them before the
-  // accounts are locked keeps a busy recipient's lock short.
-  const usedKeys = await readKeys(
-    tx,
-    userIds,
-    requests.map(({key}) => key.idempotencyKey),
+  const keys = requests.map(({key}) => key.idempotencyKey);
+  const [payers, usedKeys, hourlyUse, {books, payees}] = await together(
+    lockPayers(tx, userIds).then(byId),
+    // Only the holder of a payer's lock can use her keys or her allowance. Reading them before the
+    // accounts are locked keeps a busy recipient's lock short.
+    readKeys(tx, userIds, keys),
+    readHourlyUse(tx, [...new Set(userIds)], ctx.clock.now()),
+    lockBooks(tx, orders),
   );
-  const hourlyUse = await readHourlyUse(tx, [...payers.keys()], ctx.clock.now());
-
-  const movements = orders.map(movementOf).filter(movement => movement !== undefined);
-  const books = new Books(await lockAccounts(tx, movements.flatMap(accountsOf)));
-  // After the locks, so that an account's entries are in time order and a closed account is seen.
+  // After the locks, so that an account's entries are in time order.
   const now = ctx.clock.now();
-  const payees = byId(
-    await findPayees(
-      tx,
-      orders.flatMap(order => order.recipientId ?? []),
-    ),
-  );
 
   const state = {now, limits: ctx.config, books, payers, payees, hourlyUse, usedKeys};
   const {decisions, records, changes} = decideGroup(requests, state);

@@ -1,8 +1,10 @@
+import {sql} from 'kysely';
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
-import {account, advancePayment, cancelKey, postPayment, submitPayment} from '.';
+import {account, advancePayment, cancelKey, lockWallet, postPayment, submitPayment} from '.';
 import type {Payment, PaymentOrder} from '.';
 import {credit, useTestServer, type TestUser} from '../../test';
+import {onPostgres} from '../../test/postgres';
 import {inTransaction} from '../platform/database';
 
 const server = useTestServer();
@@ -91,6 +93,33 @@ describe.each([
     expect(await payee.balance()).toBe(paid);
   });
 });
+
+test.runIf(onPostgres).each([
+  ['has a balance in that currency', 1],
+  ['has none yet', undefined],
+])(
+  'a recipient who closes her account while the payment waits, and %s, gets nothing',
+  async (_name, balance) => {
+    const {db} = server.ctx;
+    const [payer, payee] = await Promise.all([user(1000), user(balance)]);
+    const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    const {outcome} = await inTransaction(db, async tx => {
+      await lockWallet(tx, payee.id);
+      const outcome = outcomeOf(grouped(transfer(payer, payee, 100)));
+      await expect
+        .poll(async () => (await waiting.execute(db)).rows, {timeout: 20_000})
+        .toHaveLength(1);
+      await tx
+        .updateTable('users')
+        .set({deletedAt: server.clock.now()})
+        .where('id', '=', payee.id)
+        .execute();
+      return {outcome};
+    });
+    expect(await outcome).toBe('recipient_not_found');
+    expect(await payer.balance()).toBe(1000);
+  },
+);
 
 test('a request that breaks its group fails alone', async () => {
   const [payer, payee] = await Promise.all([user(1000), user()]);

@@ -1,6 +1,6 @@
 import {BatchQueue} from '../platform/batch-queue';
 import {perContext, type Context} from '../platform/context';
-import {inTransaction, planByIndex} from '../platform/database';
+import {inBatch} from '../platform/database';
 import type {Problem} from '../platform/problem';
 import type {Decision} from './decide';
 import {paymentOrThrow} from './keys';
@@ -11,11 +11,7 @@ import type {Payment} from './tables';
 const queueOf = perContext(
   ctx =>
     new BatchQueue<LedgerRequest, Decision>(
-      requests =>
-        inTransaction(ctx.db, async tx => {
-          await planByIndex.execute(tx);
-          return postGroup(ctx, tx, requests);
-        }),
+      requests => inBatch(ctx.db, tx => postGroup(ctx, tx, requests)),
       // One group is decided while the other is written. Row locks keep them apart, as they do two processes.
       {lanes: 2},
     ),

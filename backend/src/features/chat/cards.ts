@@ -1,8 +1,7 @@
 import type {PaymentCard} from '@amps/core';
 import type {Context} from '../../platform/context';
-import {prepare} from '../../platform/database';
+import {inBatch, prepare} from '../../platform/database';
 import {announceMessages, appendMessages, type Draft} from './append';
-import {inBatch} from './batches';
 import {conversationIdOf} from './pairs';
 
 const MAX_CARDS_AT_ONCE = 1000;

@@ -3,7 +3,7 @@ import type {Context} from '../../platform/context';
 import {inTransaction, type Tx} from '../../platform/database';
 import {notFound} from '../../platform/problem';
 import {spendRateLimit} from '../../platform/rate-limit';
-import {lockConversations} from './batches';
+import {lockConversations} from './locks';
 import {NEW_CONVERSATIONS} from './limits';
 import {conversationIdOf, halfOf, inOrder, requireOtherUser, requireSide} from './pairs';
 import {unreadCountSql} from './seen';

@@ -1,9 +1,9 @@
 import type {MessageStatusEvent} from '@amps/core';
 import {BatchQueue} from '../../platform/batch-queue';
 import {perContext, type Context} from '../../platform/context';
-import {afterCommit, columnsOf, prepare, type Tx} from '../../platform/database';
+import {afterCommit, columnsOf, inBatch, prepare, type Tx} from '../../platform/database';
 import {notFound} from '../../platform/problem';
-import {inBatch, lockConversations, peerIn, type LockedConversation} from './batches';
+import {lockConversations, peerIn, type LockedConversation} from './locks';
 
 /** SQL for how many messages a member has yet to read, beyond the number `readSeq`. */
 export function unreadCountSql(

@@ -1,12 +1,12 @@
 import {statusAt, type Message, type SendMessageRequest} from '@amps/core';
 import {BatchQueue} from '../../platform/batch-queue';
 import {perContext, type Context} from '../../platform/context';
-import {afterCommit, prepare, type Tx} from '../../platform/database';
+import {afterCommit, inBatch, prepare, together, type Tx} from '../../platform/database';
 import {notFound, Problem} from '../../platform/problem';
 import {newId} from '../../platform/random';
 import {setAttachments} from '../media';
 import {appendMessages, type Draft} from './append';
-import {inBatch, lockConversations, peerIn, type LockedConversation} from './batches';
+import {lockConversations, peerIn, type LockedConversation} from './locks';
 import {spendMessageAllowance} from './limits';
 import type {MessageRow} from './tables';
 import {readPayments, toMessage, type CardedPayment} from './views';
@@ -89,15 +89,17 @@ function replayOf(row: MessageRow, chat: LockedConversation, payment?: CardedPay
 /** Decides each request in turn, then stores all the new messages together. */
 async function storeGroup(ctx: Context, tx: Tx, group: Sending[]): Promise<(Message | Problem)[]> {
   const now = ctx.clock.now();
-  const chats = await lockConversations(
-    tx,
-    group.map(({request}) => request.conversationId),
-  );
-  // Read after the locks, so that a repeat sent to another process is seen.
-  const stored = await readEarlier(
-    tx,
-    group.map(({senderId}) => senderId),
-    group.map(({request}) => request.clientId),
+  const [chats, stored] = await together(
+    lockConversations(
+      tx,
+      group.map(({request}) => request.conversationId),
+    ),
+    // Read after the locks, so that a repeat sent to another process is seen.
+    readEarlier(
+      tx,
+      group.map(({senderId}) => senderId),
+      group.map(({request}) => request.clientId),
+    ),
   );
   const payments = await readPayments(tx, group.map(refIdOf));
   const known = new Map<string, MessageRow | Draft>(

@@ -37,6 +37,7 @@ export function createPool(url: string, size: number, log: Logger, timeoutMs?: n
     types,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30 * SECOND,
+    pipeline: true,
     connectionTimeoutMillis: WAIT_FOR_CONNECTION,
     onConnect: client => client.query(`set idle_in_transaction_session_timeout = '60s'`),
     ...(timeoutMs && limitsFor(timeoutMs)),

@@ -1,12 +1,5 @@
-import {inTransaction, planByIndex, prepare, type Db, type Tx} from '../../platform/database';
+import {prepare, type Tx} from '../../platform/database';
 import type {ConversationRow} from './tables';
-
-export function inBatch<Result>(db: Db, work: (tx: Tx) => Promise<Result>): Promise<Result> {
-  return inTransaction(db, async tx => {
-    await planByIndex.execute(tx);
-    return work(tx);
-  });
-}
 
 export interface LockedConversation extends Omit<
   ConversationRow,
