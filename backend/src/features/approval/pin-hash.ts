@@ -8,9 +8,10 @@ import {Problem} from '../../platform/problem';
 const PIN_HASH_COST = {memoryCost: 19_456, timeCost: 2, parallelism: 1};
 
 const MAX_WAITING = 512;
-// Hashes share libuv's pool with file reads and name look-ups, so one thread is left free.
+// Hashes share libuv's pool with file reads and name look-ups. Since they queue here and not
+// there, such work waits for one hash at most.
 const poolSize = Number(process.env.UV_THREADPOOL_SIZE ?? 4);
-const hashing = pLimit(Math.max(1, Math.min(availableParallelism(), poolSize - 1)));
+const hashing = pLimit(Math.min(availableParallelism(), poolSize));
 
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   return hashing.pendingCount < MAX_WAITING ? hashing(work) : Promise.reject(new Problem('busy'));
