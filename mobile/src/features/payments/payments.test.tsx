@@ -1,11 +1,14 @@
 import type {SecurityStatus, Wallet} from '@amps/core';
 import {toast} from '@components/ui';
+import NetInfo from '@react-native-community/netinfo';
 import {endSession} from '@store/session';
+import {focusManager} from '@tanstack/react-query';
 import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {generateKeyPairSync} from 'node:crypto';
 import {launchApp, navigation} from '../../../test/app';
 import {phone} from '../../../test/phone';
 import {PIN, startSandbox, type Account, type Sandbox} from '../../../test/sandbox';
+import {useOpenPayments} from './data/intents';
 
 const OFFER = 'Use fingerprint or face next time';
 
@@ -150,6 +153,50 @@ test('a lost reply is settled by the live event or by its key, and paid once', a
   await closeReceipt();
   expect(await balance()).toBe(123_356);
   await waitFor(() => expect([...phone.storage.keys()].join()).not.toContain('payment:'));
+});
+
+describe('an outcome that arrives while the app is in the background', () => {
+  async function payAndLeave(beforePin?: () => Promise<unknown>): Promise<void> {
+    await launchApp(ama);
+    await confirmOneNaira();
+    await screen.findByTestId('pin-pad');
+    await beforePin?.();
+    await enterPin();
+    act(() => focusManager.setFocused(false));
+    await waitFor(() =>
+      expect(useOpenPayments.getState()[0]?.progress.state).toMatch(/paid|refused/),
+    );
+  }
+
+  async function killAndReopen(): Promise<void> {
+    screen.unmount();
+    await NetInfo.refresh();
+    focusManager.setFocused(true);
+    await launchApp(ama);
+  }
+
+  afterEach(() => focusManager.setFocused(undefined));
+
+  test('is shown when she comes back', async () => {
+    await payAndLeave();
+    act(() => focusManager.setFocused(true));
+    await closeReceipt();
+    expect(useOpenPayments.getState()).toEqual([]);
+  });
+
+  test('is shown after the system has closed the app: a receipt', async () => {
+    await payAndLeave();
+    await killAndReopen();
+    await closeReceipt();
+    expect(await balance()).toBe(123_356);
+  });
+
+  test('is shown after the system has closed the app: a refusal', async () => {
+    await payAndLeave(() => ama.request('POST', '/me/freeze'));
+    await killAndReopen();
+    await screen.findByText(/No money moved/);
+    expect(await balance()).toBe(123_456);
+  });
 });
 
 test('the Wallet shows money without Intl.NumberFormat', async () => {

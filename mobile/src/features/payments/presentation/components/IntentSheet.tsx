@@ -2,7 +2,15 @@ import type {ProblemDocument, Transaction} from '@amps/core';
 import {ApiError, errorText} from '@api';
 import {Button, Notice, Sheet} from '@components/ui';
 import {useOnline} from '@services/connectivity';
-import {useEffect, useEffectEvent, type ReactElement, type ReactNode} from 'react';
+import {focusManager} from '@tanstack/react-query';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IntentNotSaved} from '../../data/intents';
 import {useSecurityStatus} from '../../data/security';
@@ -38,15 +46,21 @@ export function IntentSheet(props: IntentSheetProps): ReactElement {
   const titleOf = useProgressTitle();
   const online = useOnline();
   const status = useSecurityStatus().data;
-  const flow = usePaymentFlow(intent, visible);
+  // The system may close an app that is in the background, with an outcome that she never saw.
+  const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isSeen = visible && isInFront;
+  const flow = usePaymentFlow(intent, isSeen);
   const {progress, error} = flow;
 
   const paid = progress?.state === 'paid' ? progress.transaction : undefined;
   const done = isRepeat ? undefined : paid;
+  const hasReported = useRef(false);
   const reportPaid = useEffectEvent(onPaid);
   useEffect(() => {
-    if (visible && done) reportPaid(done);
-  }, [done, visible]);
+    if (!isSeen || !done || hasReported.current) return;
+    hasReported.current = true;
+    reportPaid(done);
+  }, [done, isSeen]);
 
   const refusal = error instanceof ApiError ? error.problem : undefined;
   const problem = progress?.state === 'refused' ? progress.problem : refusal;

@@ -27,23 +27,23 @@ export interface PaymentFlow {
 }
 
 /** The outcome is shown once: the saved intent is dropped as soon as it is on screen. */
-function useProgress(intent: Intent, visible: boolean): Progress | undefined {
+function useProgress(intent: Intent, isSeen: boolean): Progress | undefined {
   const [seen, setSeen] = useState<Outcome>();
   const progress = useOpenPayments(() => findOpenPayment(intent.idempotencyKey)?.progress);
   useEffect(() => {
-    if (!visible || !progress || !isOutcome(progress)) return;
+    if (!isSeen || !progress || !isOutcome(progress)) return;
     setSeen(progress);
     void forgetIntent(intent);
-  }, [intent, progress, visible]);
+  }, [intent, progress, isSeen]);
   return progress ?? seen;
 }
 
-export function usePaymentFlow(intent: Intent, visible: boolean): PaymentFlow {
+export function usePaymentFlow(intent: Intent, isSeen: boolean): PaymentFlow {
   const {order, userId, idempotencyKey} = intent;
   const {t} = useTranslation('payments');
   const moneyText = useMoneyText();
   const biometric = useBiometricApproval();
-  const progress = useProgress(intent, visible);
+  const progress = useProgress(intent, isSeen);
   const [pinStep, setPinStep] = useState<PaymentFlow['pinStep']>(null);
   const [pinStepError, setPinStepError] = useState<unknown>(null);
   const {run, busy, error} = useAttempt();
