@@ -17,6 +17,7 @@ const PUBLIC = [
   'GET /r/{secret}/{reference}',
   'GET /support',
   'POST /auth/refresh',
+  'POST /auth/revoke',
   'POST /auth/start',
   'POST /auth/verify',
   'POST /pay/{token}',

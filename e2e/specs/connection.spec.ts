@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Page, Route} from '@playwright/test';
 import {checkScreen, expect, openTab, SESSION_KEY, test} from '../harness';
 
 const isData = (url: URL) => !url.pathname.startsWith('/app/') && url.pathname !== '/health';
@@ -117,4 +117,43 @@ test('signing out ends the sign-in on the server too, even with an expired token
   await expect(page.getByRole('button', {name: 'Continue'})).toBeVisible();
   await expect(page.getByText('You were signed out.')).toBeHidden();
   await expect(api.get('/me')).rejects.toThrow('401');
+});
+
+test('two tabs share one sign-in, however far one has fallen behind', async ({newUser}) => {
+  const {page, context, api} = await newUser();
+  const other = await context.newPage();
+  await other.goto('/app/');
+  await expect(other.getByText('No chats yet')).toBeVisible();
+
+  /** The tab's next look at its devices finds its access token expired. */
+  async function renew(tab: Page) {
+    await tab.route(
+      '**/me/devices*',
+      route =>
+        route.continue({headers: {...route.request().headers(), authorization: 'Bearer expired'}}),
+      {times: 1},
+    );
+    const answered = tab.waitForResponse(
+      reply => reply.url().includes('/me/devices') && reply.ok(),
+    );
+    await tab.getByRole('button', {name: 'Devices'}).click();
+    await answered;
+    await tab.getByRole('button', {name: 'Back'}).click();
+  }
+
+  for (const tab of [page, other]) await tab.getByRole('button', {name: 'Settings'}).click();
+  for (const tab of [page, page, page, other]) await renew(tab);
+
+  // One tab's refresh crawls along while the other rotates past it.
+  const held = new Promise<Route>(
+    resolve => void other.route('**/auth/refresh', resolve, {times: 1}),
+  );
+  const slow = renew(other);
+  const request = await held;
+  for (const tab of [page, page]) await renew(tab);
+  await request.continue();
+  await slow;
+
+  await Promise.all([renew(page), renew(other)]);
+  expect((await api.get('/me/devices')).items).toHaveLength(1);
 });

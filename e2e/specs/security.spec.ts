@@ -18,6 +18,14 @@ const WRONG_PIN = '135790';
 const NEW_PIN = '739104';
 const PHONE = {userAgent: 'Mozilla/5.0 (Linux; Android 12) Chrome/130.0 Mobile Safari/537.36'};
 
+test.use({
+  serverEnv: {
+    AMPS_SUPPORT_PHONE: '+234 700 123 4567',
+    AMPS_SUPPORT_EMAIL: 'help@amps.example',
+    AMPS_SUPPORT_URL: 'https://amps.example/help',
+  },
+});
+
 const tap = (page: Page, name: string) => page.getByRole('button', {name}).first().click();
 const expectWelcome = (page: Page) =>
   expect(page.getByRole('textbox', {name: 'Phone number or e-mail'})).toBeVisible();
@@ -121,6 +129,66 @@ test('a passkey is added in Settings, and signs in without a code', async ({
   await expect(page.getByText('No passkeys yet')).toBeVisible();
   await signOutAndUsePasskey();
   await expect(page.getByText('The passkey did not work')).toBeVisible();
+});
+
+test('at the address that the sandbox prints, passkeys point to the one where they work', async ({
+  newAccount,
+  newPage,
+  server,
+}) => {
+  const {phone} = await newAccount();
+  const named = `${server.url.replace('127.0.0.1', 'localhost')}/app/`;
+  const page = await newPage();
+  await page.getByRole('textbox', {name: 'Phone number or e-mail'}).fill(phone);
+  await button(page, 'Sign in with a passkey').click();
+  await expect(page.getByText(`Open ${named} and sign in there`)).toBeVisible();
+
+  await signIn(page, phone);
+  await openSettings(page, 'Passkeys');
+  await expect(page.getByText('No passkeys yet')).toBeVisible();
+  await expect(button(page, 'Add a passkey')).toHaveCount(0);
+  await checkScreen(page, 'passkeys-address');
+  const opened = page.context().waitForEvent('page');
+  await button(page, 'Open that address').click();
+  await expect(await opened).toHaveURL(named);
+});
+
+test('a copied sign-in ends when its owner comes back, and she is told', async ({
+  newAccount,
+  newPage,
+  server,
+}) => {
+  const {phone} = await newAccount();
+  const page = await newPage(PHONE);
+  const signedIn = page.waitForResponse('**/auth/verify');
+  await signIn(page, phone);
+  let copy = await (await signedIn).json();
+  await openSettings(page);
+  const refreshCopy = () =>
+    page.request.post(`${server.url}/auth/refresh`, {data: {refreshToken: copy.refreshToken}});
+  // More rotations than the server would put down to a late duplicate.
+  for (let count = 0; count < 40; count += 1) copy = await (await refreshCopy()).json();
+
+  await page.route('**/me/devices*', route =>
+    route.continue({headers: {...route.request().headers(), authorization: 'Bearer expired'}}),
+  );
+  await tap(page, 'Devices');
+  await expect(page.getByText('You were signed out.')).toBeVisible();
+  expect((await refreshCopy()).status()).toBe(401);
+
+  const asked = page.waitForRequest('**/auth/start');
+  await signIn(page, phone);
+  expect((await asked).postDataJSON().deviceTokens).toEqual([copy.deviceToken]);
+  await expect(sheet(page)).toContainText('Chrome, Android was being used from two places');
+  await checkScreen(page, 'notice-token-reused');
+});
+
+test("the operator's contacts are shown where a user is sent to support", async ({newUser}) => {
+  const {page} = await newUser({pin: true});
+  await openSettings(page, 'Forgot PIN');
+  const contacts = shown(page, 'support').getByRole('button');
+  await expect(contacts).toHaveText(['+234 700 123 4567', 'help@amps.example', 'amps.example']);
+  await checkScreen(page, 'support', EVERY_LOOK);
 });
 
 test('a thief with the SIM gets no money, and the owner removes him', async ({

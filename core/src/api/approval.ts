@@ -73,7 +73,14 @@ export type SecurityStatus = z.infer<typeof securityStatusSchema>;
 
 export const securityNoticeSchema = z.object({
   id: z.string(),
-  kind: z.enum(['new_device', 'first_pin_hold', 'pin_changed', 'passkey_added', 'frozen']),
+  kind: z.enum([
+    'new_device',
+    'first_pin_hold',
+    'pin_changed',
+    'passkey_added',
+    'frozen',
+    'token_reused',
+  ]),
   deviceLabel: z.string().describe('The device that did it; empty when it gave no name'),
   createdAt: instantSchema,
 });

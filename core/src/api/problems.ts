@@ -48,6 +48,7 @@ const problemFactsSchema = z.looseObject({
     .boolean()
     .optional()
     .describe('The refusal is stored for its idempotency key: that key will never move money'),
+  accountDeleted: z.boolean().optional(),
   triesLeft: z.int().optional(),
   lockedUntil: z.string().optional(),
   retryAt: z.string().optional(),

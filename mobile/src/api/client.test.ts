@@ -1,11 +1,13 @@
 import type {User} from '@amps/core';
 import {watchConnectivity} from '@services/connectivity';
-import {endSession, restoreSession, setTokens, startSession, useSession} from '@store/session';
+import {secureStorage} from '@services/secureStorage';
+import {endSession, restoreSession, startSession, useSession} from '@store/session';
 import {onSignOut} from '@store/signOutHooks';
 import {waitFor} from '@testing-library/react-native';
 import {api, ApiError, keepSocketConnected, socket} from '.';
 import {phone} from '../../test/phone';
 import {startSandbox, type Account, type Sandbox} from '../../test/sandbox';
+import {renewAccess} from './refresh';
 import * as transport from './transport';
 
 let sandbox: Sandbox;
@@ -16,7 +18,8 @@ const requests = jest.spyOn(transport, 'transmit');
 
 const refreshes = () =>
   requests.mock.calls.filter(([request]) => request.url === '/auth/refresh').length;
-const expireAccess = () => setTokens({accessToken: 'expired', refreshToken: ama.refreshToken});
+const expireAccess = (refreshToken = ama.refreshToken) =>
+  startSession({accessToken: 'expired', refreshToken, user: ama.user});
 const fiveReads = () => Promise.allSettled(Array.from({length: 5}, () => api.get<User>('/me')));
 
 beforeAll(async () => {
@@ -65,10 +68,34 @@ it('keeps the rotated tokens in the keystore, and none in plain storage', async 
   expect([...phone.storage.values()].join()).not.toContain(tokens?.refreshToken);
 });
 
+it('never gets ahead of the stored refresh token, so a failed save survives a restart', async () => {
+  await expireAccess();
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const save = jest.spyOn(secureStorage, 'set').mockRejectedValue(new Error('The disk is full'));
+  for (let renewal = 0; renewal < 3; renewal += 1)
+    await renewAccess(useSession.getState().tokens!.accessToken);
+  save.mockRestore();
+  warn.mockRestore();
+
+  await restoreSession();
+  expect(useSession.getState().tokens?.accessToken).toBe('expired');
+  expect(await api.get('/me')).toEqual(ama.user);
+});
+
+it('erases what it kept for an account that was deleted on another device', async () => {
+  const run = jest.fn();
+  const stop = onSignOut({run});
+  await ama.request('POST', '/me/delete', {});
+  await fiveReads();
+  await waitFor(() => expect(useSession.getState().tokens).toBeNull());
+  expect(run.mock.calls).toEqual([[{userId: ama.user.id, reason: 'deleted'}]]);
+  stop();
+});
+
 it('signs out once when the refresh is refused, even if a hook fails', async () => {
   const run = jest.fn().mockRejectedValue(new Error('disk full'));
   const stop = onSignOut({run});
-  await setTokens({accessToken: 'expired', refreshToken: 'revoked'});
+  await expireAccess('revoked');
   await fiveReads();
   await waitFor(() =>
     expect(useSession.getState()).toMatchObject({tokens: null, endedBy: 'forced'}),

@@ -1,8 +1,10 @@
 import {tokensSchema, userSchema, type SignIn, type Tokens, type User} from '@amps/core';
-import {secureStorage} from '@services/secureStorage';
+import {newId} from '@services/ids';
 import {useRef} from 'react';
 import {z} from 'zod';
 import {create} from 'zustand';
+import {addPastSignIn} from './pastSignIns';
+import {secureRecord} from './secureRecord';
 import {runSignOutHooks, type SignOutReason} from './signOutHooks';
 
 interface Session {
@@ -15,8 +17,12 @@ interface Session {
   endedBy: SignOutReason | null;
 }
 
-const STORAGE_KEY = 'session';
-const storedSchema = z.object({tokens: tokensSchema, user: userSchema.nullable()});
+// A browser's tabs share this record, so each changes it only while it holds that tab's sign-in.
+const record = secureRecord(
+  'session',
+  z.object({id: z.string().default(''), tokens: tokensSchema, user: userSchema.nullable()}),
+);
+let signInId = '';
 
 export const useSession = create<Session>(() => ({
   tokens: null,
@@ -25,43 +31,50 @@ export const useSession = create<Session>(() => ({
   endedBy: null,
 }));
 
-let writes = Promise.resolve();
 let ending: Promise<void> | null = null;
-
-/** Writes go one at a time, so that an old token can never land on top of a new one. */
-function update(change: Partial<Session>): Promise<void> {
-  useSession.setState(change);
-  const {tokens, user} = useSession.getState();
-  writes = writes
-    .then(() =>
-      tokens
-        ? secureStorage.set(STORAGE_KEY, JSON.stringify({tokens, user}))
-        : secureStorage.remove(STORAGE_KEY),
-    )
-    .catch(console.warn);
-  return writes;
-}
 
 /** Rejects if the keystore cannot be read, which is not the same as being signed out. */
 export async function restoreSession(): Promise<void> {
-  const text = await secureStorage.get(STORAGE_KEY);
-  try {
-    if (text) useSession.setState(storedSchema.parse(JSON.parse(text)));
-  } catch {
-    await secureStorage.remove(STORAGE_KEY);
-  }
+  const stored = await record.read();
+  if (!stored) return;
+  signInId = stored.id;
+  useSession.setState({tokens: stored.tokens, user: stored.user});
 }
 
 export function startSession({user, ...tokens}: SignIn): Promise<void> {
-  return update({tokens, user, endedBy: null, generation: useSession.getState().generation + 1});
+  signInId = newId();
+  const saved = record.write({id: signInId, tokens, user});
+  useSession.setState(({generation}) => ({
+    tokens,
+    user,
+    endedBy: null,
+    generation: generation + 1,
+  }));
+  return saved;
 }
 
-export function setTokens(tokens: Tokens): Promise<void> {
-  return update({tokens});
+/**
+ * The stored one comes first. Another tab may have rotated it, or its successor may not have been
+ * saved, and the server takes a retired token for a stolen one.
+ */
+export async function latestRefreshToken(): Promise<string | undefined> {
+  const stored = await record.read();
+  return (stored?.id === signInId ? stored : useSession.getState()).tokens?.refreshToken;
+}
+
+/** A slow reply never lands on top of the tokens of a later refresh. */
+export function replaceTokens(spentRefreshToken: string, tokens: Tokens): Promise<void> {
+  useSession.setState({tokens});
+  return record.change(stored =>
+    stored?.tokens.refreshToken === spentRefreshToken ? {...stored, tokens} : stored,
+  );
 }
 
 export function setUser(user: User): void {
-  if (useSession.getState().tokens) void update({user});
+  if (!useSession.getState().tokens) return;
+  const id = signInId;
+  useSession.setState({user});
+  void record.change(stored => (stored?.id === id ? {...stored, user} : stored));
 }
 
 /** Forgets the sign-in on this phone, once `after` is done. The first reason given stands. */
@@ -75,7 +88,10 @@ async function forget(reason: SignOutReason, after?: Promise<unknown>): Promise<
   const {tokens, user, generation} = useSession.getState();
   if (!tokens) return;
   if (user) await runSignOutHooks(user.id, reason);
-  await update({tokens: null, user: null, endedBy: reason, generation: generation + 1});
+  if (tokens.deviceToken && reason !== 'deleted') await addPastSignIn(tokens.deviceToken);
+  const stored = await record.read().catch(() => null);
+  if (!stored || stored.id === signInId) await record.write(null);
+  useSession.setState({tokens: null, user: null, endedBy: reason, generation: generation + 1});
 }
 
 export function currentUser(): User | null {

@@ -39,7 +39,15 @@ const lookUp: OperatorCommand = {
       .executeTakeFirst();
     const signIns = await db
       .selectFrom('sessions')
-      .select(['deviceLabel', 'createdAt', 'refreshedAt', 'endedAt', 'proven', 'wrongPins'])
+      .select([
+        'deviceLabel',
+        'createdAt',
+        'refreshedAt',
+        'endedAt',
+        'endCause',
+        'proven',
+        'wrongPins',
+      ])
       .where('userId', '=', user.id)
       .orderBy('id', 'desc')
       .limit(50)

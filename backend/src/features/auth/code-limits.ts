@@ -1,6 +1,7 @@
 import {countryOf} from '@amps/core';
 import {DAY, HOUR, SECOND} from '../../platform/clock';
 import type {Context} from '../../platform/context';
+import {inTransaction} from '../../platform/database';
 import {Problem} from '../../platform/problem';
 import {spendRateLimit, type RateLimit} from '../../platform/rate-limit';
 import type {Identifier} from './identifier';
@@ -13,6 +14,11 @@ const PER_IDENTIFIER: RateLimit[] = [
   {name: 'codes-hourly', max: 5, windowMs: HOUR},
   {name: 'codes-daily', max: 10, windowMs: DAY},
 ];
+
+/** The last fifth of a shared limit is kept for known devices. */
+function withoutReserve(limit: RateLimit): RateLimit {
+  return {...limit, max: limit.max - Math.floor(limit.max / 5)};
+}
 
 function smsBudgets(settings: AuthSettings, phone: string): Budget[] {
   const country = settings.AMPS_SMS_COUNTRIES.find(code =>
@@ -36,13 +42,14 @@ function smsBudgets(settings: AuthSettings, phone: string): Budget[] {
 }
 
 /**
- * From the narrowest limit to the widest, so that a refused request uses none of what others
- * share. No limit depends on whether the account exists.
+ * A refused request uses none of any limit. An account's known devices have an allowance apart from
+ * strangers'. For a stranger, no limit depends on whether the account exists.
  */
 export async function spendCodeLimits(
   ctx: Context,
   {kind, value}: Identifier,
   address: string,
+  fromKnownDevice: boolean,
 ): Promise<void> {
   const settings = settingsOf(ctx);
   const perAddress = {
@@ -52,13 +59,17 @@ export async function spendCodeLimits(
   };
   const emails = {name: 'AMPS_EMAILS_PER_DAY', max: settings.AMPS_EMAILS_PER_DAY, windowMs: DAY};
   const shared: Budget[] = kind === 'phone' ? smsBudgets(settings, value) : [[emails, '']];
+  const asker = fromKnownDevice ? `known device of ${value}` : value;
 
-  for (const limit of PER_IDENTIFIER) await spendRateLimit(ctx, limit, value);
-  for (const [limit, subject] of [[perAddress, address] as Budget, ...shared]) {
-    await spendRateLimit(ctx, limit, subject).catch((error: unknown) => {
-      if (error instanceof Problem)
-        ctx.log.warn({limit: limit.name}, 'a shared limit refused a sign-in code');
-      throw error;
-    });
-  }
+  await inTransaction(ctx.db, async db => {
+    for (const limit of PER_IDENTIFIER) await spendRateLimit({...ctx, db}, limit, asker);
+    for (const [limit, subject] of [[perAddress, address] as Budget, ...shared]) {
+      const open = fromKnownDevice ? limit : withoutReserve(limit);
+      await spendRateLimit({...ctx, db}, open, subject).catch((error: unknown) => {
+        if (error instanceof Problem)
+          ctx.log.warn({limit: limit.name}, 'a shared limit refused a sign-in code');
+        throw error;
+      });
+    }
+  });
 }

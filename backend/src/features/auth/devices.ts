@@ -2,9 +2,9 @@ import type {Device} from '@amps/core';
 import type {Caller} from '../../platform/caller';
 import {after, DAY} from '../../platform/clock';
 import type {Context} from '../../platform/context';
-import {afterCommit, type Tx} from '../../platform/database';
+import {afterCommit, inTransaction, type Tx} from '../../platform/database';
 import {Problem} from '../../platform/problem';
-import type {Session} from './tables';
+import type {EndCause, Session} from './tables';
 
 /** A sign-in that goes unused for this long is over. */
 export const IDLE_LIFETIME = 180 * DAY;
@@ -34,18 +34,32 @@ export async function endSessions(
   tx: Tx,
   userId: string,
   chosen?: [comparison: '=' | '!=' | '>', sessionId: string],
+  endCause: EndCause = 'removed',
 ): Promise<void> {
   const all = tx
     .updateTable('sessions')
-    .set({endedAt: ctx.clock.now()})
+    .set(eb => ({endedAt: eb.fn.coalesce('endedAt', eb.val(ctx.clock.now())), endCause}))
     .where('userId', '=', userId)
-    .where('endedAt', 'is', null);
+    // One that signed itself out is still a known device, until it is removed too.
+    .where(eb => eb('endedAt', 'is', null).or('endCause', '=', 'signed_out'));
   const ended = await (chosen ? all.where('id', ...chosen) : all).returning('id').execute();
   const ids = ended.map(({id}) => id);
   if (ids.length === 0) return;
   await tx.deleteFrom('deviceKeys').where('sessionId', 'in', ids).execute();
   await tx.deleteFrom('securityNotices').where('sessionId', 'in', ids).execute();
   afterCommit(tx, () => ids.forEach(id => ctx.sockets.disconnectSession(id)));
+}
+
+/** Repeating it is harmless, so a phone that signed out offline can keep trying. */
+export function signOut(ctx: Context, sessionId: string): Promise<void> {
+  return inTransaction(ctx.db, async tx => {
+    const session = await tx
+      .selectFrom('sessions')
+      .select('userId')
+      .where('id', '=', sessionId)
+      .executeTakeFirst();
+    if (session) await endSessions(ctx, tx, session.userId, ['=', sessionId], 'signed_out');
+  });
 }
 
 /** This device, then the others from the newest sign-in. */

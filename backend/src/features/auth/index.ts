@@ -23,6 +23,8 @@ export const auth: Feature = {
   runDue: closeEndedSockets,
   async eraseAccount(ctx, tx, userId) {
     await endSessions(ctx, tx, userId);
+    const sessions = tx.selectFrom('sessions').select('id').where('userId', '=', userId);
+    await tx.deleteFrom('securityNotices').where('sessionId', 'in', sessions).execute();
     await tx.deleteFrom('passkeys').where('userId', '=', userId).execute();
     await tx.updateTable('sessions').set({deviceLabel: ''}).where('userId', '=', userId).execute();
   },

@@ -7,20 +7,21 @@ import {
   pageSchema,
   passkeyVerifySchema,
   refreshRequestSchema,
+  revokeRequestSchema,
   securityNoticeSchema,
   signInSchema,
   tokensSchema,
 } from '@amps/core';
 import type {Context} from '../../platform/context';
-import {inTransaction} from '../../platform/database';
 import type {Api} from '../../platform/http';
 import {sendCode} from './codes';
-import {endSessions} from './devices';
+import {signOut} from './devices';
 import {readIdentifier} from './identifier';
 import {dismissNotices, listNotices} from './notices';
 import {passkeyRequestOptions} from './passkeys';
-import {refreshSession} from './sessions';
+import {refreshSession} from './refresh';
 import {signIn} from './sign-in';
+import {readToken} from './tokens';
 
 export function authRoutes(api: Api, ctx: Context): void {
   const config = {access: 'public'} as const;
@@ -39,7 +40,7 @@ export function authRoutes(api: Api, ctx: Context): void {
       const identifier = readIdentifier(body.identifier, body.country);
       if (body.method === 'passkey')
         return {passkeyOptions: passkeyRequestOptions(ctx, identifier)};
-      await sendCode(ctx, identifier, body.language ?? 'en', ip);
+      await sendCode(ctx, identifier, body, ip);
       return {};
     },
   );
@@ -77,9 +78,23 @@ export function authRoutes(api: Api, ctx: Context): void {
       schema: {summary: 'Sign this device out', response: {200: doneSchema}},
     },
     async ({caller}) => {
-      await inTransaction(ctx.db, tx =>
-        endSessions(ctx, tx, caller.userId, ['=', caller.sessionId]),
-      );
+      await signOut(ctx, caller.sessionId);
+      return {};
+    },
+  );
+
+  api.post(
+    '/auth/revoke',
+    {
+      config,
+      schema: {
+        summary: 'Sign out a device that has already dropped its other tokens',
+        body: revokeRequestSchema,
+        response: {200: doneSchema},
+      },
+    },
+    async ({body}) => {
+      await signOut(ctx, readToken(ctx, 'device', body.deviceToken).sid);
       return {};
     },
   );

@@ -1,13 +1,10 @@
-import type {Tokens} from '@amps/core';
-import {sql} from 'kysely';
 import {BatchQueue} from '../../platform/batch-queue';
 import type {Caller} from '../../platform/caller';
-import {after, SECOND} from '../../platform/clock';
+import {SECOND} from '../../platform/clock';
 import {perContext, type Context} from '../../platform/context';
 import {prepare} from '../../platform/database';
 import {Problem} from '../../platform/problem';
-import {IDLE_LIFETIME} from './devices';
-import {issueTokens, readToken} from './tokens';
+import {readToken} from './tokens';
 
 type LiveSession = Omit<Caller, 'tokenExpiresAt'>;
 
@@ -31,20 +28,4 @@ export async function authenticate(ctx: Context, accessToken: string): Promise<C
   const session = tokenExpiresAt > ctx.clock.now() && (await liveSessions(ctx).add(sid));
   if (!session) throw new Problem('unauthorized');
   return {...session, tokenExpiresAt};
-}
-
-/** A refresh token stays good until its successor is used, since the reply may have been lost. */
-export async function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {
-  const {sid, gen} = readToken(ctx, 'refresh', refreshToken);
-  const now = ctx.clock.now();
-  const {generation} = await ctx.db
-    .updateTable('sessions')
-    .set({generation: gen + 1, refreshedAt: now})
-    .where('id', '=', sid)
-    .where(sql<boolean>`generation between ${gen} and ${gen + 1}`)
-    .where('endedAt', 'is', null)
-    .where('refreshedAt', '>', after(now, -IDLE_LIFETIME))
-    .returning('generation')
-    .executeTakeFirstOrThrow(() => new Problem('unauthorized'));
-  return issueTokens(ctx, sid, generation);
 }

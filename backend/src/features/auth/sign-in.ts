@@ -10,7 +10,7 @@ import {newId} from '../../platform/random';
 import {toUser} from '../people';
 import {redeemCode} from './codes';
 import {readIdentifier} from './identifier';
-import {notifyOtherDevices} from './notices';
+import {notifyOtherDevices, takeWaitingNotices} from './notices';
 import {redeemPasskey} from './passkeys';
 import {issueTokens} from './tokens';
 
@@ -19,7 +19,7 @@ export async function signIn(
   request: AuthVerifyRequest | PasskeyVerifyRequest,
 ): Promise<SignIn> {
   const identifier = readIdentifier(request.identifier, request.country);
-  if ('code' in request) await redeemCode(ctx, identifier, request.code);
+  if ('code' in request) await redeemCode(ctx, identifier, request);
   else await redeemPasskey(ctx, identifier, request.passkey);
 
   // Profile setup replaces this country before anything reads it.
@@ -53,6 +53,7 @@ export async function signIn(
       .returningAll()
       .executeTakeFirstOrThrow();
     if (!session.createdAccount) await notifyOtherDevices(ctx, tx, session, 'new_device');
+    await takeWaitingNotices(tx, session);
     return {...issueTokens(ctx, session.id, 0), user: toUser(user)};
   });
 }

@@ -1,6 +1,9 @@
 import type {SecurityNotice} from '@amps/core';
 import type {Generated, Selectable} from 'kysely';
 
+/** `removed` is by another device, a PIN reset, the operator or the account's deletion. */
+export type EndCause = 'signed_out' | 'token_reused' | 'removed';
+
 /** One sign-in on one device. Ids rise with time, so the smaller of two is the older. */
 interface SessionsTable {
   id: string;
@@ -8,6 +11,8 @@ interface SessionsTable {
   deviceLabel: string;
   /** How many times its refresh token has been rotated. */
   generation: Generated<number>;
+  /** When the latest rotations were, newest first. */
+  rotations: Generated<Date[]>;
   /** It began before Profile setup was finished. */
   createdAccount: Generated<boolean>;
   /** It has given the right PIN or the recovery code. */
@@ -18,6 +23,7 @@ interface SessionsTable {
   createdAt: Date;
   refreshedAt: Date;
   endedAt: Date | null;
+  endCause: EndCause | null;
 }
 export type Session = Selectable<SessionsTable>;
 
@@ -38,7 +44,13 @@ declare module '../../platform/database/tables' {
     sessions: SessionsTable;
     passkeys: PasskeysTable;
     deviceKeys: {sessionId: string; publicKey: string; createdAt: Date};
-    signInCodes: {identifierHash: string; codeHash: string; tries: number; expiresAt: Date};
+    signInCodes: {
+      identifierHash: string;
+      codeHash: string;
+      forKnownDevice: boolean;
+      tries: number;
+      expiresAt: Date;
+    };
     securityNotices: Omit<SecurityNotice, 'createdAt'> & {sessionId: string; createdAt: Date};
   }
 }

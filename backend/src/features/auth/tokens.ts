@@ -9,6 +9,7 @@ const ACCESS_LIFETIME = 15 * MINUTE;
 interface Claims {
   access: {sid: string; exp: number};
   refresh: {sid: string; gen: number};
+  device: {sid: string};
 }
 
 // Synchronous HMAC, so that a token check never waits in the thread pool behind PIN hashes.
@@ -24,7 +25,22 @@ export function issueTokens(ctx: Context, sessionId: string, generation: number)
   return {
     accessToken: sign({use: 'access', sid: sessionId, exp}),
     refreshToken: sign({use: 'refresh', sid: sessionId, gen: generation}),
+    deviceToken: sign({use: 'device', sid: sessionId}),
   };
+}
+
+/** Undefined for a token that is not ours, or is of another kind. */
+export function claimsOf<Use extends keyof Claims>(
+  ctx: Context,
+  use: Use,
+  token: string,
+): Claims[Use] | undefined {
+  try {
+    const claims: Claims[Use] & {use: string} = codecOf(ctx).verify(token);
+    return claims.use === use ? claims : undefined;
+  } catch {
+    return undefined;
+  }
 }
 
 export function readToken<Use extends keyof Claims>(
@@ -32,12 +48,7 @@ export function readToken<Use extends keyof Claims>(
   use: Use,
   token: string,
 ): Claims[Use] {
-  let claims: Claims[Use] & {use: string};
-  try {
-    claims = codecOf(ctx).verify(token);
-  } catch {
-    throw new Problem('unauthorized');
-  }
-  if (claims.use !== use) throw new Problem('unauthorized');
+  const claims = claimsOf(ctx, use, token);
+  if (!claims) throw new Problem('unauthorized');
   return claims;
 }

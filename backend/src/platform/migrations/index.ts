@@ -8,6 +8,7 @@ import {calls} from './07-calls';
 import {business} from './08-business';
 import {feed} from './09-feed';
 import {assistant} from './10-assistant';
+import {knownDevices} from './11-known-devices';
 
 /** Run in order of name. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -21,4 +22,5 @@ export const migrations: Record<string, string> = {
   '08-business': business,
   '09-feed': feed,
   '10-assistant': assistant,
+  '11-known-devices': knownDevices,
 };

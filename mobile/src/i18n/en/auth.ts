@@ -8,6 +8,8 @@ export const auth = {
     needsCountry: 'Choose the country of your number.',
     passkey: 'Sign in with a passkey',
     suggestion: 'Did you mean {{phone}}? Numbers in this country have changed.',
+    limited: 'A code that reached you in the last 5 minutes may still work.',
+    haveCode: 'I have a code',
     signedOut: 'You were signed out. Sign in again to carry on.',
     language: 'Language',
   },
@@ -31,6 +33,10 @@ export const auth = {
     currency: 'Your wallet will use {{currency}}.',
     photo: 'Photo (optional)',
     otherAccount: 'Use another number',
+  },
+  passkeyAddress: {
+    message: 'Browsers allow passkeys only at a named address. Open {{address}} and sign in there.',
+    open: 'Open that address',
   },
   signOut: {
     title: 'Sign out?',

@@ -19,6 +19,7 @@ export const notifications = {
     pin_changed: 'Your PIN was changed',
     passkey_added: 'A passkey was added',
     frozen: 'Your wallet was frozen',
+    token_reused: 'A sign-in was used from two places, and was ended',
     notYou: 'If this was not you, open Settings now.',
   },
   problems: {},

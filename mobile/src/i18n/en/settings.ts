@@ -105,6 +105,8 @@ export const settings = {
     pin_changed: '{{device}} changed your PIN.',
     passkey_added: '{{device}} added a passkey to your account.',
     frozen: '{{device}} froze your wallet.',
+    token_reused:
+      'The sign-in on {{device}} was being used from two places, so Amps ended it. Someone may have copied it and read your account.',
     mine: 'Yes, it was me',
     review: 'No, secure my account',
   },

@@ -10,6 +10,8 @@ export const auth: typeof english = {
     needsCountry: 'Choisissez le pays de votre numéro.',
     passkey: 'Utiliser une clé d’accès',
     suggestion: 'Vouliez-vous dire {{phone}} ? La numérotation de ce pays a changé.',
+    limited: 'Un code reçu ces 5 dernières minutes peut encore fonctionner.',
+    haveCode: 'J’ai un code',
     signedOut: 'Votre session a pris fin. Reconnectez-vous pour continuer.',
     language: 'Langue',
   },
@@ -33,6 +35,11 @@ export const auth: typeof english = {
     currency: 'Votre portefeuille sera en {{currency}}.',
     photo: 'Photo (facultative)',
     otherAccount: 'Utiliser un autre numéro',
+  },
+  passkeyAddress: {
+    message:
+      'Les navigateurs n’acceptent les clés d’accès que sur une adresse nommée. Ouvrez {{address}} et connectez-vous.',
+    open: 'Ouvrir cette adresse',
   },
   signOut: {
     title: 'Se déconnecter ?',

@@ -22,6 +22,7 @@ export const notifications: typeof english = {
     pin_changed: 'Votre code PIN a été modifié',
     passkey_added: 'Une clé d’accès a été ajoutée',
     frozen: 'Votre portefeuille a été gelé',
+    token_reused: 'Une connexion servait à deux endroits et a été fermée',
     notYou: 'Si ce n’était pas vous, ouvrez les réglages maintenant.',
   },
   problems: {},

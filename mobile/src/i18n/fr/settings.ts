@@ -1,7 +1,7 @@
 import type {settings as english} from '../en/settings';
 
 export const settings: typeof english = {
-  title: 'Paramètres',
+  title: 'Réglages',
   profile: {edit: 'Modifier le profil', saved: 'Profil enregistré'},
   sections: {
     approval: 'Validation des paiements',
@@ -45,7 +45,7 @@ export const settings: typeof english = {
     choose: 'Choisir un nouveau code PIN',
     keep: 'Garder mon code PIN',
     unknown:
-      'Nous n’avons pas pu confirmer le changement. Si votre code de récupération est désormais refusé, le nouveau code PIN est actif : utilisez-le pour obtenir un nouveau code dans les paramètres.',
+      'Nous n’avons pas pu confirmer le changement. Si votre code de récupération est désormais refusé, le nouveau code PIN est actif : utilisez-le pour obtenir un nouveau code dans les réglages.',
   },
   freeze: {
     label: 'Geler les sorties d’argent',
@@ -113,6 +113,8 @@ export const settings: typeof english = {
     pin_changed: '{{device}} a changé votre code PIN.',
     passkey_added: '{{device}} a ajouté une clé d’accès à votre compte.',
     frozen: '{{device}} a gelé votre portefeuille.',
+    token_reused:
+      'La connexion de {{device}} servait à deux endroits, Amps l’a donc fermée. Quelqu’un a pu la copier et consulter votre compte.',
     mine: 'Oui, c’était moi',
     review: 'Non, protéger mon compte',
   },

@@ -10,6 +10,8 @@ export const auth: typeof english = {
     needsCountry: 'Chagua nchi ya namba yako.',
     passkey: 'Ingia kwa ufunguo wa siri',
     suggestion: 'Ulimaanisha {{phone}}? Namba za nchi hii zimebadilika.',
+    limited: 'Msimbo uliokufikia ndani ya dakika 5 zilizopita bado unaweza kufanya kazi.',
+    haveCode: 'Nina msimbo',
     signedOut: 'Umetolewa kwenye akaunti. Ingia tena ili kuendelea.',
     language: 'Lugha',
   },
@@ -33,6 +35,11 @@ export const auth: typeof english = {
     currency: 'Pochi yako itatumia {{currency}}.',
     photo: 'Picha (si lazima)',
     otherAccount: 'Tumia namba nyingine',
+  },
+  passkeyAddress: {
+    message:
+      'Vivinjari huruhusu funguo za siri kwenye anwani yenye jina pekee. Fungua {{address}} kisha uingie huko.',
+    open: 'Fungua anwani hiyo',
   },
   signOut: {
     title: 'Utoke kwenye akaunti?',

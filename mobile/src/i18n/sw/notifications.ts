@@ -22,6 +22,7 @@ export const notifications: typeof english = {
     pin_changed: 'PIN yako imebadilishwa',
     passkey_added: 'Ufunguo wa siri umeongezwa',
     frozen: 'Pochi yako imesitishwa',
+    token_reused: 'Kipindi cha kuingia kilitumika mahali pawili, na kimefungwa',
     notYou: 'Ikiwa si wewe, fungua Mipangilio sasa.',
   },
   problems: {},

@@ -110,6 +110,8 @@ export const settings: typeof english = {
     pin_changed: '{{device}} kimebadilisha PIN yako.',
     passkey_added: '{{device}} kimeongeza ufunguo wa siri kwenye akaunti yako.',
     frozen: '{{device}} kimezuia pochi yako.',
+    token_reused:
+      'Kipindi cha kuingia cha {{device}} kilitumika mahali pawili, kwa hivyo Amps imekifunga. Huenda mtu alikinakili na kusoma akaunti yako.',
     mine: 'Ndiyo, ni mimi',
     review: 'Hapana, linda akaunti yangu',
   },

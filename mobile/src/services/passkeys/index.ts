@@ -18,6 +18,7 @@ async function outcomeOf<Credential>(
 
 export const passkeys: Passkeys = {
   supported: () => Passkey.isSupported(),
+  betterAddress: () => null,
   create: options => outcomeOf(Passkey.create(options as PasskeyCreateRequest)),
   get: options => outcomeOf(Passkey.get(options as PasskeyGetRequest)),
 };

@@ -17,8 +17,15 @@ async function outcomeOf<Credential>(
   }
 }
 
+/** WebAuthn refuses IP addresses, so a sandbox on loopback offers passkeys under `localhost`. */
+function betterAddress(): string | null {
+  const {hostname, href} = window.location;
+  return hostname === '127.0.0.1' ? href.replace(hostname, 'localhost') : null;
+}
+
 export const passkeys: Passkeys = {
   supported: browserSupportsWebAuthn,
+  betterAddress,
   create: optionsJSON => outcomeOf(startRegistration({optionsJSON})),
   get: optionsJSON => outcomeOf(startAuthentication({optionsJSON})),
 };

@@ -15,6 +15,8 @@ export type PasskeyOutcome<Credential> =
 /** Options and credentials are WebAuthn's JSON forms, as the server makes and reads them. */
 export interface Passkeys {
   supported(): boolean;
+  /** Where to open the app instead, if passkeys cannot work at its present address. */
+  betterAddress(): string | null;
   create(
     options: PublicKeyCredentialCreationOptionsJSON,
   ): Promise<PasskeyOutcome<RegistrationResponseJSON>>;

@@ -1,8 +1,9 @@
-import type {AuthStarted, CountryCode, SignIn} from '@amps/core';
+import {MAX_DEVICE_TOKENS, type AuthStarted, type CountryCode, type SignIn} from '@amps/core';
 import {api} from '@api';
 import {currentLanguage} from '@i18n';
 import {deviceLabel} from '@services/device';
 import {passkeys} from '@services/passkeys';
+import {readPastSignIns} from '@store/pastSignIns';
 import {startSession} from '@store/session';
 import {create} from 'zustand';
 import {countryOfZone} from '../domain/identifier';
@@ -12,8 +13,18 @@ export const useSignInCountry = create<{country?: CountryCode}>(() => ({
   country: countryOfZone(new Intl.DateTimeFormat().resolvedOptions().timeZone),
 }));
 
+/** They get this phone codes that a stranger cannot use up. Signing in works without them. */
+async function deviceTokens(): Promise<string[]> {
+  const past = await readPastSignIns().catch(() => []);
+  return past.slice(0, MAX_DEVICE_TOKENS).map(({deviceToken}) => deviceToken);
+}
+
 export async function requestCode(identifier: string): Promise<void> {
-  await api.post('/auth/start', {identifier, language: currentLanguage()});
+  await api.post('/auth/start', {
+    identifier,
+    language: currentLanguage(),
+    deviceTokens: await deviceTokens(),
+  });
 }
 
 async function verify(identifier: string, proof: object): Promise<void> {
@@ -22,8 +33,8 @@ async function verify(identifier: string, proof: object): Promise<void> {
   );
 }
 
-export function signInWithCode(identifier: string, code: string): Promise<void> {
-  return verify(identifier, {code});
+export async function signInWithCode(identifier: string, code: string): Promise<void> {
+  await verify(identifier, {code, deviceTokens: await deviceTokens()});
 }
 
 export async function signInWithPasskey(

@@ -1,4 +1,5 @@
-import {api} from '@api';
+import {api, isProblem} from '@api';
+import {markServerTold, readPastSignIns} from '@store/pastSignIns';
 import {endSession} from '@store/session';
 
 const PATIENCE_MS = 3_000;
@@ -12,8 +13,20 @@ function tellServer(): Promise<void> {
   });
 }
 
-/** Works offline too: the phone forgets the sign-in whether or not the server hears of it. */
+/** Works offline too: the phone forgets the sign-in, and `finishSignOuts` tells the server later. */
 export function signOut(): Promise<void> {
   // Begun at once, since the server then drops the socket, which would read as a forced sign-out.
   return endSession('chosen', tellServer());
+}
+
+/** Ends on the server each sign-in that this phone has forgotten. Rejects if any is left. */
+export async function finishSignOuts(): Promise<void> {
+  for (const {deviceToken, serverTold} of await readPastSignIns()) {
+    if (serverTold) continue;
+    await api.post('/auth/revoke', {deviceToken}).catch((error: unknown) => {
+      // A token that the server does not know has no sign-in to end.
+      if (!isProblem(error, 'unauthorized')) throw error;
+    });
+    await markServerTold(deviceToken);
+  }
 }

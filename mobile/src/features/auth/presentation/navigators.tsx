@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {SignOutFinisher} from './components/SignOutFinisher';
 import type {SignInRoutes} from './routes';
 import {CodeScreen} from './screens/CodeScreen';
 import {ProfileSetupScreen} from './screens/ProfileSetupScreen';
@@ -10,10 +11,13 @@ const Setup = createNativeStackNavigator<{ProfileSetup: undefined}>();
 
 export function SignInNavigator(): ReactElement {
   return (
-    <SignIn.Navigator screenOptions={{headerShown: false}}>
-      <SignIn.Screen name="Welcome" component={WelcomeScreen} />
-      <SignIn.Screen name="Code" component={CodeScreen} />
-    </SignIn.Navigator>
+    <>
+      <SignOutFinisher />
+      <SignIn.Navigator screenOptions={{headerShown: false}}>
+        <SignIn.Screen name="Welcome" component={WelcomeScreen} />
+        <SignIn.Screen name="Code" component={CodeScreen} />
+      </SignIn.Navigator>
+    </>
   );
 }
 

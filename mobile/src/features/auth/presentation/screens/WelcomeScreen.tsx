@@ -3,6 +3,7 @@ import {errorText, isProblem} from '@api';
 import {Chips} from '@components/filters';
 import {CountryPicker, TextField} from '@components/form';
 import {Button, Card, ErrorNotice, Notice, Screen, Text} from '@components/ui';
+import {SupportContact} from '@features/support';
 import {LANGUAGE_NAMES, setLanguage, useLanguage} from '@i18n';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {passkeys} from '@services/passkeys';
@@ -14,6 +15,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {requestCode, signInWithPasskey, useSignInCountry} from '../../data/signIn';
 import {countryOfNumber, readIdentifier} from '../../domain/identifier';
+import {PasskeyAddressNotice} from '../components/PasskeyAddressNotice';
 import {Wordmark} from '../components/Wordmark';
 import type {SignInRoutes} from '../routes';
 
@@ -57,6 +59,8 @@ export function WelcomeScreen({
 
   const refusedHere = isProblem(start.error, 'invalid_identifier', 'channel_unavailable');
 
+  const limited = isProblem(start.error, 'rate_limited') ? start.variables : undefined;
+
   function identifierError(): string | undefined {
     if (refusedHere) return errorText(start.error);
     if (!checked || reading.ok || reading.reason === 'needsCountry') return undefined;
@@ -65,6 +69,7 @@ export function WelcomeScreen({
     return t(reading.reason === 'missing' ? 'welcome.missing' : 'problems.invalid_identifier');
   }
 
+  const passkeyAddress = passkeys.betterAddress();
   const pending = start.isPending ? start.variables.method : null;
   return (
     <Screen>
@@ -105,7 +110,24 @@ export function WelcomeScreen({
               onRetry={() => submit(start.variables?.method ?? 'code')}
             />
           )}
-          {start.data === 'failed' && <Notice tone="danger" message={t('problems.bad_passkey')} />}
+          {limited && (
+            <>
+              <Notice
+                message={t('welcome.limited')}
+                action={{
+                  label: t('welcome.haveCode'),
+                  onPress: () => navigation.navigate('Code', {identifier: limited.identifier}),
+                }}
+              />
+              <SupportContact />
+            </>
+          )}
+          {start.data === 'failed' &&
+            (passkeyAddress ? (
+              <PasskeyAddressNotice address={passkeyAddress} />
+            ) : (
+              <Notice tone="danger" message={t('problems.bad_passkey')} />
+            ))}
           <Button
             label={common('continue')}
             loading={pending === 'code'}

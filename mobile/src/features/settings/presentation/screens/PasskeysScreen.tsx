@@ -11,6 +11,7 @@ import {
   Screen,
   toast,
 } from '@components/ui';
+import {PasskeyAddressNotice} from '@features/auth';
 import {useOnline} from '@services/connectivity';
 import {passkeys} from '@services/passkeys';
 import {formatDate} from '@utils/dates';
@@ -76,12 +77,17 @@ export function PasskeysScreen(): ReactElement {
   }
 
   const supported = passkeys.supported();
+  const address = passkeys.betterAddress();
   return (
     <Screen
       title={t('passkeys.title')}
       onRefresh={list.refetch}
-      footer={supported && <Button label={t('passkeys.add')} disabled={!online} onPress={add} />}>
+      footer={
+        supported &&
+        !address && <Button label={t('passkeys.add')} disabled={!online} onPress={add} />
+      }>
       {!supported && <Notice tone="neutral" message={t('passkeys.unsupported')} />}
+      {address && <PasskeyAddressNotice address={address} />}
       {error && <Notice tone="danger" message={error} />}
       <QueryView query={list}>
         {() =>
