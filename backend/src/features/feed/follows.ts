@@ -97,10 +97,22 @@ export async function listFollowed(
 /** Those who posted last, then new businesses. A person who has never posted is never put forward. */
 export async function suggestAccounts(ctx: Context, userId: string): Promise<Followable[]> {
   const posts = await ctx.db
-    .selectFrom('posts')
+    .selectFrom(eb =>
+      eb
+        .selectFrom('posts')
+        .select(['authorId', 'createdAt'])
+        .orderBy('createdAt', 'desc')
+        .limit(POSTS_TO_SUGGEST_FROM)
+        .as('latest'),
+    )
     .select('authorId')
-    .orderBy('createdAt', 'desc')
-    .limit(POSTS_TO_SUGGEST_FROM)
+    .where('authorId', 'not in', eb =>
+      eb.selectFrom('follows').select('followeeId').where('followerId', '=', userId),
+    )
+    .groupBy('authorId')
+    .orderBy(eb => eb.fn.max('createdAt'), 'desc')
+    // She and her business may be among them.
+    .limit(SUGGESTIONS + 2)
     .execute();
   const businesses = await newestBusinesses(ctx, 2 * SUGGESTIONS);
   const accounts = await toFollowables(ctx, userId, [

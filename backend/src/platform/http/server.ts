@@ -12,6 +12,7 @@ import {MINUTE} from '../clock';
 import type {Context} from '../context';
 import {notFound} from '../problem';
 import type {Api} from './api';
+import {compressReplies} from './compression';
 import {drainOnClose} from './drain';
 import {sendProblem} from './errors';
 import {guardRoutes} from './guard';
@@ -84,6 +85,7 @@ export async function createApi(ctx: Context, authenticate: Authenticate): Promi
   guardRoutes(api, ctx, authenticate);
   if (ctx.log.isLevelEnabled('info')) logRequests(api, ctx);
   if (metricsPort) measureRoutes(api, ctx, metricsPort);
+  await compressReplies(api);
   await describeRoutes(api);
 
   api.get(

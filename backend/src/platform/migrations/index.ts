@@ -9,6 +9,7 @@ import {business} from './08-business';
 import {feed} from './09-feed';
 import {assistant} from './10-assistant';
 import {knownDevices} from './11-known-devices';
+import {entriesOfPayment} from './12-entries-of-payment';
 
 /** Run in order of name. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, string> = {
   '09-feed': feed,
   '10-assistant': assistant,
   '11-known-devices': knownDevices,
+  '12-entries-of-payment': entriesOfPayment,
 };
