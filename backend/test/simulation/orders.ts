@@ -113,12 +113,17 @@ export class Orders {
     return {action, ...terms, payeeId: ownerId, bill};
   }
 
-  newBill(): Bill {
+  newBill(totalMinor?: number): Bill {
     const {id: ownerId, currency} = this.dice.pick(this.town.owners);
     const payer = this.dice.pick(
       this.town.people.filter(person => person.currency === currency && person.id !== ownerId),
     );
-    const bill = {ownerId, payerId: payer.id, currency, totalMinor: this.amount(payer)};
+    const bill = {
+      ownerId,
+      payerId: payer.id,
+      currency,
+      totalMinor: totalMinor ?? this.amount(payer),
+    };
     this.issue(bill);
     return bill;
   }

@@ -25,6 +25,17 @@ function times<Item>(length: number, make: () => Item) {
 
 /** In each, the outcomes fix the balances, whichever order explains them. */
 const RACES: Record<string, (setting: Setting) => Message[]> = {
+  // These two choose their own people, so they come first.
+  'to undo one transfer'({orders}) {
+    const original = orders.recentTransfer();
+    const actions = ['reversal', 'return', 'return'] as const;
+    return original ? actions.map(action => submit(orders.undoing(action, original))) : [];
+  },
+  'to pay one invoice'({orders}) {
+    const bill = orders.newBill(100);
+    const actions = ['invoice_payment', 'invoice_payment', 'hosted_payment'] as const;
+    return actions.map(action => submit(orders.forBill(action, bill)));
+  },
   'for one balance': ({orders, one, other, overHalf}) => [
     ...times(2, () => submit(orders.transfer(one, other, overHalf(one)))),
     submit(orders.throughProvider('withdrawal', one, overHalf(one))),
@@ -50,19 +61,24 @@ const RACES: Record<string, (setting: Setting) => Message[]> = {
   ],
   'of wrong PINs': ({orders, one, other}) =>
     times(PIN_TRIES + 1, () => submit(orders.transfer(one, other, 1), 'wrong_pin')),
-  'to undo one transfer'({orders}) {
-    const original = orders.recentTransfer();
-    const actions = ['reversal', 'return', 'return'] as const;
-    return original ? actions.map(action => submit(orders.undoing(action, original))) : [];
-  },
-  'to pay one invoice'({orders}) {
-    const bill = orders.newBill();
-    const actions = ['invoice_payment', 'invoice_payment', 'hosted_payment'] as const;
-    return actions.map(action => submit(orders.forBill(action, bill)));
-  },
 };
 
 export const RACE_NAMES = Object.keys(RACES);
+
+const WINNER = ['completed', 'done', 'key_cancelled', 'wrong_pin'];
+const LOSER: Record<string, string> = {
+  'for one balance': 'insufficient_balance',
+  'for the hourly limit': 'hourly_limit',
+  'of wrong PINs': 'pin_locked',
+  'to undo one transfer': 'not_returnable',
+  'to pay one invoice': 'invoice_paid',
+};
+
+/** False if something else, such as a freeze or an empty wallet, left nothing to race for. */
+export function wasContested(name: string, outcomes: (string | undefined)[]) {
+  const hasWinner = outcomes.some(outcome => WINNER.includes(outcome!));
+  return hasWinner && (!LOSER[name] || outcomes.includes(LOSER[name]));
+}
 
 /** Plans each kind of race in turn. */
 export class Races {
@@ -81,16 +97,22 @@ export class Races {
     const overHalf = ({id, currency}: Person) =>
       Math.min(AMOUNT_LIMIT, Math.floor(this.model.money.available(id, currency) / 2) + 1);
     const taken = new Set<string>();
-    return times(3 + Math.floor(town.people.length / 8), () => {
-      const free = town.people.filter(({id}) => !taken.has(id));
-      const one = dice.pick(free);
-      const other = dice.pick(free.filter(person => person !== one));
-      const name = RACE_NAMES[this.planned++ % RACE_NAMES.length]!;
-      const messages = RACES[name]!({orders, one, other, overHalf});
-      const people = messages.flatMap(peopleIn);
-      if (people.length === 0 || people.some(id => taken.has(id))) return [];
-      for (const id of people) taken.add(id);
-      return [{name, messages}];
-    }).flat();
+    const turns = times(
+      3 + Math.floor(town.people.length / 8),
+      () => this.planned++ % RACE_NAMES.length,
+    );
+    return turns
+      .sort((a, b) => a - b)
+      .flatMap(turn => {
+        const free = town.people.filter(({id}) => !taken.has(id));
+        const one = dice.pick(free);
+        const other = dice.pick(free.filter(person => person !== one));
+        const name = RACE_NAMES[turn]!;
+        const messages = RACES[name]!({orders, one, other, overHalf});
+        const people = messages.flatMap(peopleIn);
+        if (people.length === 0 || people.some(id => taken.has(id))) return [];
+        for (const id of people) taken.add(id);
+        return [{name, messages}];
+      });
   }
 }

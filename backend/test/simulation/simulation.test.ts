@@ -23,7 +23,7 @@ const MUST_HAPPEN = Object.entries({
   reversal: ['done', 'not_returnable'],
   invoice_payment: ['completed', 'invoice_paid'],
   'topup settled': SETTLED,
-  'withdrawal settled': SETTLED,
+  'withdrawal settled': ['completed', 'failed'],
   'hosted_payment settled': [...SETTLED, 'reversed'],
   'payout settled': ['completed'],
   'mismatch decided': ['failed', 'refund'],

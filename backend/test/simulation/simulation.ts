@@ -9,7 +9,7 @@ import {Model} from './model';
 import {AMOUNT_LIMIT, DAY, HOUR, LOCKOUT} from './model/rules';
 import {Network} from './network';
 import {Orders} from './orders';
-import {Races, type Race} from './races';
+import {Races, wasContested, type Race} from './races';
 import {Referee} from './referee';
 import {World} from './world';
 import {Power} from './world/power';
@@ -159,7 +159,12 @@ class Simulation {
 
   private async race(races: Race[]) {
     const outcomes = await this.start(races);
-    races.forEach((race, index) => this.referee.judge(race, outcomes[index]!));
+    for (const [index, race] of races.entries()) {
+      this.referee.judge(race, outcomes[index]!);
+      this.referee.count(
+        `race: ${wasContested(race.name, outcomes[index]!) ? race.name : 'uncontested'}`,
+      );
+    }
   }
 
   private async raceIntoCrash(planned: Race[]) {
