@@ -1,12 +1,11 @@
 import {textToSign, type PaymentTerms} from '@amps/core';
-import {LRUCache} from 'lru-cache';
-import {createPublicKey, verify, type KeyObject} from 'node:crypto';
 import {BatchQueue} from '../../platform/batch-queue';
 import type {Caller} from '../../platform/caller';
 import {perContext, type Context} from '../../platform/context';
 import {prepare, type Tx} from '../../platform/database';
 import {invalidFields, Problem} from '../../platform/problem';
 import {assertNotLocked, withPin} from './check-pin';
+import {isSignedBy, readRsaKey} from './rsa';
 
 interface Standing {
   publicKey: string | null;
@@ -29,25 +28,6 @@ const standings = perContext(
     ),
 );
 
-const parsedKeys = new LRUCache<string, KeyObject>({
-  max: 10_000,
-  memoMethod: spki =>
-    createPublicKey({key: Buffer.from(spki, 'base64'), format: 'der', type: 'spki'}),
-});
-
-function assertUsableKey(spki: string): void {
-  try {
-    const key = parsedKeys.memo(spki);
-    if (key.asymmetricKeyType === 'rsa' && (key.asymmetricKeyDetails?.modulusLength ?? 0) >= 2048)
-      return;
-  } catch {
-    // Refused below, like a key of the wrong kind.
-  }
-  throw invalidFields([
-    {field: 'publicKey', message: 'must be an RSA key of 2048 bits or more, as base64 SPKI'},
-  ]);
-}
-
 export async function checkNotLocked(ctx: Context, caller: Caller): Promise<void> {
   assertNotLocked(ctx, (await standings(ctx).add(caller)).lockedUntil);
 }
@@ -60,11 +40,7 @@ export async function checkSignature(
 ): Promise<void> {
   const {publicKey, lockedUntil} = await standings(ctx).add(caller);
   assertNotLocked(ctx, lockedUntil);
-  const signed = Buffer.from(textToSign(terms as PaymentTerms));
-  if (
-    !publicKey ||
-    !verify('sha256', signed, parsedKeys.memo(publicKey), Buffer.from(signature, 'base64'))
-  ) {
+  if (!publicKey || !isSignedBy(publicKey, textToSign(terms as PaymentTerms), signature)) {
     throw new Problem('bad_signature');
   }
 }
@@ -72,10 +48,15 @@ export async function checkSignature(
 export async function enrolDeviceKey(
   ctx: Context,
   caller: Caller,
-  publicKey: string,
+  spki: string,
   pin: string,
 ): Promise<void> {
-  assertUsableKey(publicKey);
+  const publicKey = readRsaKey(spki);
+  if (!publicKey) {
+    throw invalidFields([
+      {field: 'publicKey', message: 'must be an RSA key of 2048 bits or more, as base64 SPKI'},
+    ]);
+  }
   const key = {publicKey, createdAt: ctx.clock.now()};
   await withPin(ctx, caller, pin, tx =>
     tx
