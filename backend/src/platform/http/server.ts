@@ -5,7 +5,6 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import {sql} from 'kysely';
 import type {Authenticate} from '../caller';
 import {MINUTE} from '../clock';
@@ -18,6 +17,7 @@ import {sendProblem} from './errors';
 import {guardRoutes} from './guard';
 import {measureRoutes} from './metrics';
 import {describeRoutes} from './openapi';
+import {setSecurityHeaders} from './security-headers';
 
 const MAX_BODY_BYTES = 128 * 1024;
 
@@ -72,16 +72,7 @@ export async function createApi(ctx: Context, authenticate: Authenticate): Promi
   readJsonBodies(api);
   drainOnClose(api);
 
-  const setSecurityHeaders = helmet({
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {defaultSrc: ["'none'"], frameAncestors: ["'none'"]},
-    },
-    strictTransportSecurity: !sandbox,
-  });
-  api.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  setSecurityHeaders(api, sandbox);
   guardRoutes(api, ctx, authenticate);
   if (ctx.log.isLevelEnabled('info')) logRequests(api, ctx);
   if (metricsPort) measureRoutes(api, ctx, metricsPort);
