@@ -1,10 +1,17 @@
+import {sql} from 'kysely';
+import {randomUUID} from 'node:crypto';
 import {join} from 'node:path';
+import {pino} from 'pino';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+import type {Db} from '../../src/platform/database';
+import {kyselyOn} from '../../src/platform/database/engine';
+import {createPool, postgresEngine} from '../../src/platform/database/postgres';
 import {joinChat} from '../chatting';
 import {signUp, type Reply, type TestUser} from '../client';
 import {onPostgres} from '../postgres';
 import {startCluster} from './cluster';
 import {startLoad} from './load';
+import {countWaitingOnLocks, holdLock, untilWaitingOnLocks} from './locks';
 import {ServerPair, via} from './pair';
 import {startRelay} from './relay';
 
@@ -90,31 +97,47 @@ describe.runIf(onPostgres)('two processes under load', () => {
     expect(await pair.operate(['audit'])).toMatchObject({code: 0});
   });
 
-  describe('when the network between one of them and PostgreSQL goes silent', () => {
+  describe('when PostgreSQL stops answering one of them', () => {
+    let db: Db;
+
     beforeAll(async () => {
+      db = kyselyOn(postgresEngine(createPool(cluster.urlOf('postgres'), 2, pino())));
       relay = await startRelay(cluster.socketFile);
       await pair.startSecond({
         DATABASE_URL: `postgres://postgres@127.0.0.1:${relay.port}/postgres`,
-        AMPS_DATABASE_TIMEOUT: '3',
+        AMPS_DATABASE_TIMEOUT: '4',
       });
     });
-    afterAll(() => pair.second.stop('SIGKILL'));
+    afterAll(() => Promise.all([pair.second.stop('SIGKILL'), db.destroy()]));
+
+    it('it leaves no statement waiting in PostgreSQL for a request that it has refused', async () => {
+      await holdLock(db, sql`lock table follows`);
+      expect(refusalsOf([await via(pair.second, payee).get('/feed')])).toEqual(['503 busy 1']);
+      expect(await countWaitingOnLocks(db)).toBe(0);
+    });
 
     it('it refuses, lets go of its locks, and resumes on new connections', async () => {
-      const load = await startLoad(pair, payers, payee);
+      const [ama, kofi] = [await pair.fundedUser(), await signUp(pair.first, {pin: false})];
       const oldSocket = await via(pair.second, payee).connect();
-      await load.progress();
+      const order = {idempotencyKey: randomUUID()};
+      // Its transaction is given the payer's lock just after the network has gone.
+      const release = await holdLock(db, sql`select from users where id = ${ama.id} for update`);
+      const lost = via(pair.second, ama).send(kofi, 100, order);
+      await untilWaitingOnLocks(db, 1);
       relay.cutAll();
+      await release();
+      const load = await startLoad(pair, payers, payee);
       try {
-        expect(refusalsOf([await via(pair.second, payee).get('/wallet')])).toEqual(['503 busy 1']);
+        expect(refusalsOf([await lost])).toEqual(['503 busy 1']);
+        expect((await ama.send(kofi, 100, order)).body.status).toBe('completed');
         await load.progress();
       } finally {
         relay.mend();
       }
       await expect.poll(() => oldSocket.connected).toBe(false);
       await load.stopAndCheck();
-      expect(refusalsOf(load.failures)).toEqual(['503 busy 1']);
-      await expectEventsToCross(pair, payers[0]!);
+      await expect.poll(() => via(pair.second, kofi).balance()).toBe(100);
+      await expectEventsToCross(pair, ama);
     });
 
     it('it notices if only its listener has gone deaf', async () => {

@@ -11,10 +11,13 @@ export async function holdLock(db: Db, statement: RawBuilder<unknown>) {
   return release;
 }
 
+export async function countWaitingOnLocks(db: Db) {
+  const {rows} = await sql`
+    select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`.execute(db);
+  return rows.length;
+}
+
 export async function untilWaitingOnLocks(db: Db, count: number) {
-  const waiters = sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  await expect
-    .poll(async () => (await waiters.execute(db)).rows.length)
-    .toBeGreaterThanOrEqual(count);
+  await expect.poll(() => countWaitingOnLocks(db)).toBeGreaterThanOrEqual(count);
 }
