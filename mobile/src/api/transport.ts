@@ -7,7 +7,13 @@ import {ApiError} from './errors';
 const TIMEOUT_MS = 20_000;
 const SLOW_AFTER_MS = 8_000;
 
-const http = axios.create({baseURL: env.serverUrl, timeout: TIMEOUT_MS, allowAbsoluteUrls: false});
+const http = axios.create({
+  baseURL: env.serverUrl,
+  timeout: TIMEOUT_MS,
+  allowAbsoluteUrls: false,
+  // Shorter than axios's own, and no route reads it.
+  headers: {Accept: '*/*'},
+});
 
 /** Set while reads are slow or failing, and cleared by the next proper answer. */
 export const useServerTrouble = create(() => ({struggling: false}));
