@@ -10,6 +10,7 @@ import {feed} from './09-feed';
 import {assistant} from './10-assistant';
 import {knownDevices} from './11-known-devices';
 import {entriesOfPayment} from './12-entries-of-payment';
+import {bulkTotals} from './13-bulk-totals';
 
 /** Run in order of name. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, string> = {
   '10-assistant': assistant,
   '11-known-devices': knownDevices,
   '12-entries-of-payment': entriesOfPayment,
+  '13-bulk-totals': bulkTotals,
 };
