@@ -1,7 +1,5 @@
 import type {Author} from '@amps/core';
 import type {Context} from '../../platform/context';
-import type {Tx} from '../../platform/database';
-import {Problem} from '../../platform/problem';
 import {publicBusinesses} from '../business';
 import {readPeople} from '../people';
 
@@ -22,15 +20,4 @@ export async function readAuthors(ctx: Context, ids: string[]): Promise<Map<stri
     authors.set(id, {id, ownerId: owner.id, handle: owner.handle, ...face});
   }
   return authors;
-}
-
-/** Puts one user's writes in a line, so that none slips past a limit or her account's deletion. */
-export async function lockUser(tx: Tx, userId: string): Promise<void> {
-  await tx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where('deletedAt', 'is', null)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new Problem('unauthorized'));
 }

@@ -5,8 +5,8 @@ import {inTransaction, type Tx} from '../../platform/database';
 import {pageOf, readCursor} from '../../platform/paging';
 import {notFound, Problem} from '../../platform/problem';
 import {newestBusinesses} from '../business';
-import {searchPeople} from '../people';
-import {lockUser, readAuthors} from './authors';
+import {lockUser, searchPeople} from '../people';
+import {readAuthors} from './authors';
 import {positionSchema} from './timeline';
 
 const SUGGESTIONS = 10;

@@ -8,7 +8,7 @@ import {newId} from '../../platform/random';
 import {spendRateLimit} from '../../platform/rate-limit';
 import {findBusiness} from '../business';
 import {setAttachments} from '../media';
-import {lockUser} from './authors';
+import {lockUser} from '../people';
 import type {PostRow} from './tables';
 import {toPosts} from './timeline';
 
