@@ -1,6 +1,7 @@
 import type {Intent, Setting} from '../intent';
 import {readDraft} from './draft';
 import {fillGap, gapOf} from './followUp';
+import * as moods from './moods';
 import {readPeriod} from './periods';
 import {readQuestion} from './questions';
 import * as topics from './topics';
@@ -27,22 +28,22 @@ export function interpret(request: string, setting: Setting, previous: Intent | 
 }
 
 function readOrder(text: string, folded: string, setting: Setting): Intent | null {
-  const namesInvoice = topics.namesInvoice.test(folded);
+  const namesInvoice = moods.namesInvoice.test(folded);
   const sendsMoney =
-    topics.ordersSending.test(folded) && !namesInvoice && !topics.overview.test(folded);
-  if (topics.ordersPayment.test(folded) || sendsMoney) return {tool: 'decline_transfer'};
-  if (topics.ordersChange.test(folded)) return {tool: 'decline_change'};
-  if (namesInvoice && topics.asksHow.test(folded)) {
+    moods.ordersSending.test(folded) && !namesInvoice && !topics.overview.test(folded);
+  if (moods.ordersPayment.test(folded) || sendsMoney) return {tool: 'decline_transfer'};
+  if (moods.ordersChange.test(folded)) return {tool: 'decline_change'};
+  if (namesInvoice && moods.asksHow.test(folded)) {
     return {tool: 'draft_invoice', draft: {customerName: null, lines: []}};
   }
-  if (topics.asksQuestion.test(folded)) return null;
-  if (namesInvoice && topics.invoiceNumber.test(folded)) return {tool: 'decline_change'};
+  if (moods.asksQuestion.test(folded)) return null;
+  if (namesInvoice && moods.invoiceNumber.test(folded)) return {tool: 'decline_change'};
 
   const isAboutOldInvoices =
     !/\d/.test(folded) && (topics.overdue.test(folded) || topics.debts.test(folded));
   if (namesInvoice && !isAboutOldInvoices)
     return {tool: 'draft_invoice', draft: readDraft(text, setting)};
-  if (topics.reportsSale.test(folded) && looksLikeSale.test(folded))
+  if (moods.reportsSale.test(folded) && looksLikeSale.test(folded))
     throw new Unsure('wording', text);
   return null;
 }
@@ -53,8 +54,8 @@ function readFollowUp(
   setting: Setting,
   previous: Intent | null,
 ): Intent | null {
-  if (topics.smallTalk.test(folded)) return {tool: 'help'};
-  if (previous?.tool === 'draft_invoice' && !topics.asksQuestion.test(folded)) {
+  if (moods.smallTalk.test(folded)) return {tool: 'help'};
+  if (previous?.tool === 'draft_invoice' && !moods.asksQuestion.test(folded)) {
     const draft = fillGap(previous.draft, text, setting);
     return draft && {tool: 'draft_invoice', draft};
   }
@@ -69,8 +70,8 @@ function readFollowUp(
 
 /** "Ama, 3 bags at 2,000" needs no verb. */
 function readLoosely(text: string, folded: string, setting: Setting): Intent {
-  if (topics.mentionsPayment.test(folded)) return {tool: 'decline_transfer'};
-  return looksLikeSale.test(folded) && !topics.asksQuestion.test(folded)
+  if (moods.mentionsPayment.test(folded)) return {tool: 'decline_transfer'};
+  return looksLikeSale.test(folded) && !moods.asksQuestion.test(folded)
     ? {tool: 'draft_invoice', draft: readDraft(text, setting)}
     : {tool: 'help'};
 }

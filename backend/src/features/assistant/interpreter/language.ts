@@ -10,7 +10,7 @@ const TELLING_WORDS: Record<Language, Set<string>> = {
     envoyer est sont moi bonjour argent chacun resume meilleurs que reste fais hier aujourd`),
   sw: wordSet(`ya za wa kwa na yangu zangu wangu langu nini nani gani ngapi kiasi mwezi wiki mwaka
     huu hii leo jana ankara mauzo matumizi faida deni madeni wateja tuma andaa tengeneza tafadhali
-    kila moja habari pesa naomba nionyeshe biashara zipi bora lipa`),
+    kila moja habari pesa naomba nionyeshe biashara zipi bora lipa bei jumla`),
 };
 
 /** The language that the text is written in; `usual` where the text does not show another. */

@@ -1,5 +1,6 @@
 import type {DraftLine, Setting} from '../intent';
 import {isNumeric, readPrice, readQuantity, textOf, type Token} from './tokens';
+import {refuseAfterthoughts, refuseOtherUnit, refuseSpeltNumbers} from './unread';
 import {Unsure} from './unsure';
 import {countOf, wordSet} from './words';
 
@@ -27,6 +28,7 @@ export const saysTotal =
 
 /** Reads "2 crates at 45.50 and delivery 10" as invoice lines. A line may still lack its price. */
 export function readLines(tokens: Token[], setting: Setting): DraftLine[] {
+  refuseAfterthoughts(tokens);
   return splitLines(tokens, setting).map(line => readLine(line, setting));
 }
 
@@ -128,6 +130,7 @@ function readLine(line: Token[], setting: Setting): DraftLine {
     throw new Unsure('wording', textOf(line));
   if (isEach && !goods.some(isCount) && /\s/.test(price.text))
     throw new Unsure('wording', textOf(line));
+  if (isEach && goods.some(isCount)) refuseOtherUnit(description, tail, line);
   if (quantity === '1' || isEach || /\b(each|kila|chacun)/.test(said))
     return {description, quantity, unitPriceMinor: minor};
   if (saysTotal.test(tail) || markers.some(({folded}) => forWords.has(folded))) {
@@ -178,6 +181,7 @@ function readGoods(tokens: Token[], setting: Setting): Goods {
   ) {
     throw new Unsure('wording', textOf(tokens));
   }
+  refuseSpeltNumbers(tokens, count);
 
   const words = tokens.filter(
     (token, at) => token !== count && !(count && isTimes(token) && Math.abs(at - index) === 1),

@@ -1,7 +1,7 @@
 import {amountFromText, CURRENCY_CODES, currencySignsOf, quantityFromText} from '@amps/core';
 import type {Setting} from '../intent';
 import {Unsure} from './unsure';
-import {countOf, foldInPlace, wordSet} from './words';
+import {countOf, foldInPlace, largeNumbers, wordSet} from './words';
 
 export interface Token {
   /** `money` is a number with the currency written beside it. */
@@ -42,9 +42,7 @@ const everySign = new Set([
   ...CURRENCY_NAMES.flatMap(([names]) => names.split(' ')),
   ...CURRENCY_CODES.flatMap(currencySignsOf).filter(sign => sign.length > 2),
 ]);
-const multipliers = wordSet(`hundred thousand grand million millions billion cent cents mille milles
-  mia elfu laki milioni kobo pesewa pesewas centimes senti millimes twenty thirty forty fifty sixty
-  seventy eighty ninety vingt trente quarante cinquante soixante ishirini thelathini arobaini hamsini`);
+const subunits = wordSet('kobo pesewa pesewas cent cents centimes senti millimes');
 
 /** Splits a request into words, numbers and marks, and joins each currency sign to its number. */
 export function tokenize(text: string, currency: string): Token[] {
@@ -92,7 +90,8 @@ function joinSigns(tokens: Token[], currency: string): Token[] {
     const quote = number === before ? textOf([number, current]) : textOf([current, number]);
     const isShorthand =
       number === before && current.glued && /^[km]$/.test(sign) && (sign === 'k' || own.has(sign));
-    if (isShorthand || multipliers.has(sign)) throw new Unsure('amount', quote);
+    if (isShorthand || largeNumbers.has(sign) || subunits.has(sign))
+      throw new Unsure('amount', quote);
     // A capitalised name such as Bob is a customer, not a shilling.
     const isName = alsoWords.has(sign) && number !== before;
     if (own.has(sign) && !isName) {

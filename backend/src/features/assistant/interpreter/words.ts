@@ -41,3 +41,9 @@ const COUNTS = [
 export function countOf(word: string): number | null {
   return COUNTS.findIndex(words => words.has(word)) + 1 || null;
 }
+
+/** Number words above twelve. They are never read: the user is asked for digits. */
+export const largeNumbers = wordSet(`thirteen fourteen fifteen sixteen seventeen eighteen nineteen
+  twenty thirty forty fifty sixty seventy eighty ninety hundred thousand grand million millions billion
+  treize quatorze quinze seize vingt vingts trente quarante cinquante soixante cent cents mille milles
+  ishirini thelathini arobaini hamsini sitini sabini themanini tisini mia elfu laki milioni`);
