@@ -106,15 +106,19 @@ export type CustomerFields = z.infer<typeof customerFieldsSchema>;
 export const customerRequestSchema = customerFieldsSchema.extend({clientId: idSchema});
 export type CustomerRequest = z.infer<typeof customerRequestSchema>;
 
-export const customerSchema = z.object({
+/** What a customer, an invoice and a record have in common. */
+export const businessRowSchema = z.object({
   id: z.string(),
   clientId: z.string(),
   businessId: z.string(),
+  createdAt: instantSchema,
+});
+
+export const customerSchema = businessRowSchema.extend({
   name: z.string(),
   phone: z.string().nullable(),
   email: z.string().nullable(),
   userId: z.string().nullable(),
-  createdAt: instantSchema,
 });
 export type Customer = z.infer<typeof customerSchema>;
 

@@ -3,6 +3,7 @@ import {MAX_AMOUNT_MINOR} from '../money';
 import {proofSchema} from './approval';
 import {
   blankAsNull,
+  businessRowSchema,
   businessSchema,
   customerRequestSchema,
   customerSchema,
@@ -106,11 +107,8 @@ export type Seller = z.infer<typeof sellerSchema>;
 const buyerSchema = customerSchema.pick({name: true, phone: true, email: true});
 export type Buyer = z.infer<typeof buyerSchema>;
 
-export const invoiceSchema = z.object({
-  id: z.string(),
-  clientId: z.string(),
+export const invoiceSchema = businessRowSchema.extend({
   version: z.int(),
-  businessId: z.string(),
   number: z.string().nullable(),
   seller: sellerSchema.describe('As it was when the invoice was first sent'),
   customer: buyerSchema.describe('As it was when the invoice was first sent'),
@@ -135,7 +133,6 @@ export const invoiceSchema = z.object({
   paidVia: z.enum(['wallet', 'link', 'manual']).nullable(),
   transactionId: z.string().nullable(),
   sandbox: z.boolean(),
-  createdAt: instantSchema,
 });
 export type Invoice = z.infer<typeof invoiceSchema>;
 

@@ -10,7 +10,6 @@ import {fundingProblems} from './funding';
 import {invoicesProblems} from './invoices';
 import {mediaProblems} from './media';
 import {peopleProblems} from './people';
-import {recordsProblems} from './records';
 import {walletProblems} from './wallet';
 
 export const commonProblems = {
@@ -37,7 +36,6 @@ export const PROBLEM_STATUS = {
   ...invoicesProblems,
   ...mediaProblems,
   ...peopleProblems,
-  ...recordsProblems,
   ...walletProblems,
 } as const;
 export type ProblemCode = keyof typeof PROBLEM_STATUS;

@@ -1,17 +1,14 @@
 import {z} from 'zod';
-import {blankAsNull, editIdSchema, versionSchema} from './business';
+import {blankAsNull, businessRowSchema, editIdSchema, versionSchema} from './business';
 import {
   amountMinorSchema,
   currencySchema,
   dateSchema,
   idSchema,
-  instantSchema,
   lineSchema,
   pageQuerySchema,
   textSchema,
 } from './common';
-
-export const recordsProblems = {} as const;
 
 export const RECORD_NOTE_MAX_LENGTH = 500;
 
@@ -38,11 +35,8 @@ export type RecordRequest = z.infer<typeof recordRequestSchema>;
 export const recordEditSchema = recordFieldsSchema.extend({version: versionSchema});
 export type RecordEdit = z.infer<typeof recordEditSchema>;
 
-export const recordEntrySchema = z.object({
-  id: z.string(),
-  clientId: z.string(),
+export const recordEntrySchema = businessRowSchema.extend({
   version: z.int(),
-  businessId: z.string(),
   kind: recordKindSchema,
   category: z.string(),
   amountMinor: z.int(),
@@ -52,7 +46,6 @@ export const recordEntrySchema = z.object({
   receiptId: z.string().nullable(),
   receiptUrl: z.string().nullable(),
   invoiceId: z.string().nullable(),
-  createdAt: instantSchema,
 });
 export type RecordEntry = z.infer<typeof recordEntrySchema>;
 
