@@ -52,6 +52,6 @@ function fitted(image: Sharp, side: number, quality: number): Sharp {
   return image
     .resize(side, side, {fit: 'inside', withoutEnlargement: true})
     .flatten({background: 'white'})
-    .jpeg({quality, progressive: true})
+    .jpeg({quality})
     .timeout({seconds: TIMEOUT_SECONDS});
 }
