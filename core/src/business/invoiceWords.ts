@@ -35,7 +35,7 @@ export const INVOICE_WORDS: Record<Language, typeof en> = {
     tax: 'Taxe',
     total: 'Total',
     howToPay: 'Pour payer par mobile money, scannez ce code ou ouvrez le lien.',
-    sandbox: 'Mode test : cet argent est fictif.',
+    sandbox: 'Mode test\u00a0: cet argent est fictif.',
     status: {
       draft: 'Brouillon',
       sent: 'À payer',
@@ -58,7 +58,7 @@ export const INVOICE_WORDS: Record<Language, typeof en> = {
     subtotal: 'Jumla ndogo',
     tax: 'Kodi',
     total: 'Jumla',
-    howToPay: 'Kulipa kwa pesa ya simu, changanua msimbo huu au fungua kiungo.',
+    howToPay: 'Kulipa kwa simu, changanua msimbo huu au fungua kiungo.',
     sandbox: 'Majaribio: hizi si pesa halisi.',
     status: {
       draft: 'Rasimu',

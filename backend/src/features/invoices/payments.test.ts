@@ -245,7 +245,7 @@ describe('on the payment page', () => {
     const french = {'accept-language': 'pt, fr-CI;q=0.9, en;q=0.5'};
     expect((await server.anonymous.get(link, french)).text).toContain('Votre numéro mobile money');
     expect((await server.anonymous.get(`${link}?lang=sw`, french)).text).toContain(
-      'Namba yako ya pesa ya simu',
+      'Namba yako ya pesa kwa simu',
     );
     expect((await server.anonymous.get(`${link.toLowerCase()}.`)).status).toBe(200);
     for (const wrong of [link.slice(0, -1), `${link}/${randomUUID()}`, `${link}/x`]) {

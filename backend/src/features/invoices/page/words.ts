@@ -58,7 +58,7 @@ export const PAGE_WORDS: Record<Language, typeof en> = {
       'Votre téléphone vous demandera de confirmer. Ne saisissez jamais votre code sur cette page.',
     pay: amount => `Payer ${amount}`,
     roundedUp: amount =>
-      `Ici, le mobile money n’accepte que des montants entiers : vous payez ${amount}.`,
+      `Ici, le mobile money n’accepte que des montants entiers\u00a0: vous payez ${amount}.`,
     unavailable:
       'Cette facture ne peut pas être payée par mobile money. Demandez à l’entreprise comment payer.',
     otherPending:
@@ -89,11 +89,11 @@ export const PAGE_WORDS: Record<Language, typeof en> = {
       },
       refunding: {
         title: 'Votre argent est en cours de remboursement',
-        text: 'Cette facture ne pouvait plus recevoir votre paiement à son arrivée : nous le remboursons en entier.',
+        text: 'Cette facture ne pouvait plus recevoir votre paiement à son arrivée\u00a0: nous le remboursons en entier.',
       },
       refunded: {
         title: 'Votre argent a été remboursé',
-        text: 'Cette facture ne pouvait plus recevoir votre paiement à son arrivée : nous l’avons remboursé en entier.',
+        text: 'Cette facture ne pouvait plus recevoir votre paiement à son arrivée\u00a0: nous l’avons remboursé en entier.',
       },
     },
     checkAgain: 'Vérifier à nouveau',
@@ -105,18 +105,18 @@ export const PAGE_WORDS: Record<Language, typeof en> = {
   },
   sw: {
     languageName: 'Kiswahili',
-    phone: 'Namba yako ya pesa ya simu',
+    phone: 'Namba yako ya pesa kwa simu',
     phoneHint: 'Simu yako itakuomba uthibitishe. Usiandike PIN yako kwenye ukurasa huu kamwe.',
     pay: amount => `Lipa ${amount}`,
-    roundedUp: amount => `Pesa ya simu hapa haipokei senti, kwa hiyo utalipa ${amount}.`,
-    unavailable: 'Ankara hii haiwezi kulipwa kwa pesa ya simu. Uliza biashara jinsi ya kulipa.',
+    roundedUp: amount => `Pesa kwa simu hapa haipokei senti, kwa hiyo utalipa ${amount}.`,
+    unavailable: 'Ankara hii haiwezi kulipwa kwa simu. Uliza biashara jinsi ya kulipa.',
     otherPending:
       'Kuna malipo ya ankara hii yanayosubiri kuthibitishwa. Ikiwa ni yako, usilipe tena.',
     paid: 'Ankara hii imelipwa. Hakuna cha kulipa tena.',
     void: 'Ankara hii imebatilishwa. Usiilipe.',
     closed: 'Ankara hii imebatilishwa kwa sababu biashara imefunga akaunti yake. Usiilipe.',
     errors: {
-      phone: 'Weka namba ya pesa ya simu, pamoja na msimbo wa nchi ikiwa ni ya nje.',
+      phone: 'Weka namba ya pesa kwa simu, pamoja na msimbo wa nchi ikiwa ni ya nje.',
       changed: 'Biashara imebadilisha ankara hii. Angalia jumla mpya. Hujakatwa pesa.',
       tooMany: 'Majaribio yamekuwa mengi mno. Hujakatwa pesa. Jaribu tena baada ya saa moja.',
       refused: 'Namba hii haiwezi kulipa ankara hii. Hujakatwa pesa. Jaribu namba nyingine.',
@@ -128,11 +128,11 @@ export const PAGE_WORDS: Record<Language, typeof en> = {
       },
       review: {
         title: 'Tunakagua malipo haya',
-        text: 'Mtandao wako haujatoa jibu la wazi. Usilipe tena. Hifadhi kiungo hiki.',
+        text: 'Mtoa huduma wako hajatoa jibu la wazi. Usilipe tena. Hifadhi kiungo hiki.',
       },
       failed: {
         title: 'Malipo hayakufanikiwa',
-        text: 'Mtandao wako unaripoti kuwa hakuna pesa iliyokatwa.',
+        text: 'Mtoa huduma wako anaripoti kuwa hakuna pesa iliyokatwa.',
       },
       refunding: {
         title: 'Pesa yako inarudishwa',
