@@ -1,25 +1,18 @@
+import {LANGUAGES} from '@amps/core';
 import AxeBuilder from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
 import {join} from 'node:path';
+import {layoutFaults} from './layout';
 import {RESULTS} from './server';
+import {stringsOf} from './words';
 
-/** Text that runs off the side, unless something around it scrolls or shortens it on purpose. */
-function textOffScreen(): string[] {
-  const excused = (element: Element | null): boolean => {
-    if (!element) return false;
-    const {overflowX, textOverflow} = getComputedStyle(element);
-    const hidden = element.getAttribute('aria-hidden') === 'true';
-    return (
-      hidden ||
-      /auto|scroll/.test(overflowX) ||
-      textOverflow === 'ellipsis' ||
-      excused(element.parentElement)
-    );
-  };
-  return [...document.querySelectorAll('[dir="auto"]')]
-    .filter(text => text.getBoundingClientRect().right > innerWidth + 1 && !excused(text))
-    .map(text => text.textContent ?? '');
-}
+// WCAG lets large text go down to 3, which would excuse most of a screen at the larger size.
+const CONTRAST = {contrastRatio: {normal: {expected: 4.5}, large: {expected: 4.5}}};
+const AXE_OPTIONS = {
+  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+  resultTypes: ['violations' as const],
+  checks: {'color-contrast': {options: CONTRAST}},
+};
 
 /** Sheets and dialogs move in by script, and colours measured on the way would be wrong. */
 async function dialogsAtRest(page: Page): Promise<void> {
@@ -46,9 +39,8 @@ async function inspect(page: Page, name: string): Promise<void> {
   await page.evaluate(() => document.fonts.ready);
   await dialogsAtRest(page);
   await page.screenshot({path: join(RESULTS, 'screens', `${name}.png`)});
-  const {violations} = await new AxeBuilder({page})
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .analyze();
+  // Its usual mode opens another page for each check.
+  const {violations} = await new AxeBuilder({page}).options(AXE_OPTIONS).setLegacyMode().analyze();
   const faults = violations.flatMap(({id, nodes}) =>
     nodes.map(
       node =>
@@ -56,10 +48,11 @@ async function inspect(page: Page, name: string): Promise<void> {
     ),
   );
   expect.soft(faults, `accessibility of ${name}`).toEqual([]);
-  expect.soft(await page.evaluate(textOffScreen), `text off the side of ${name}`).toEqual([]);
+  const layout = await page.evaluate(layoutFaults, LANGUAGES.flatMap(stringsOf));
+  expect.soft(layout, `layout of ${name}`).toEqual([]);
 }
 
-/** Saves a picture of the screen, and checks its accessibility and that its text fits. */
+/** Saves a picture of the screen, and checks its accessibility, its targets and that its text fits. */
 export async function checkScreen(
   page: Page,
   name: string,

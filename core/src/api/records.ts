@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {blankAsNull, businessRowSchema, editIdSchema, versionSchema} from './business';
 import {
+  languageSchema,
   amountMinorSchema,
   currencySchema,
   dateSchema,
@@ -56,6 +57,11 @@ export const recordFilterSchema = z.object({
   to: dateSchema.optional().describe('Last day, inclusive'),
 });
 export type RecordFilter = z.infer<typeof recordFilterSchema>;
+
+export const recordExportSchema = recordFilterSchema.extend({
+  lang: languageSchema.optional().describe('Words for people. Without it, keys for programs'),
+});
+export type RecordExport = z.infer<typeof recordExportSchema>;
 
 export const recordQuerySchema = recordFilterSchema.extend(pageQuerySchema.shape);
 export type RecordQuery = z.infer<typeof recordQuerySchema>;

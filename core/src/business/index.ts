@@ -4,5 +4,6 @@ export * from './invoiceStates';
 export * from './contactPhone';
 export * from './invoiceHtml';
 export * from './invoiceWords';
+export * from './recordWords';
 export * from './timeZones';
 export * from './customerSearch';

@@ -5,24 +5,24 @@ import type {Language} from '../api/common';
 const BASE_CSS = `
 *{box-sizing:border-box}
 body{margin:0;padding:20px;background:#f8fafc;color:#0f172a;overflow-wrap:anywhere;
-font:16px/1.5 Inter,system-ui,-apple-system,Roboto,"Noto Sans",sans-serif}
+font:1rem/1.5 Inter,system-ui,-apple-system,Roboto,"Noto Sans",sans-serif}
 main{max-width:480px;margin:0 auto}
-h1{margin:0;font-size:24px;line-height:1.25}
+h1{margin:0;font-size:1.5rem;line-height:1.25}
 p{margin:8px 0}
 a{color:#1d4ed8}
 .card{margin:16px 0;padding:20px;background:#fff;border:1px solid #e2e8f0;border-radius:16px}
-.brand{color:#1d4ed8;font-size:20px;font-weight:700}
-.amount{margin:8px 0 0;font-size:36px;font-weight:700;line-height:1.2;font-variant-numeric:tabular-nums}
-.muted{color:#5b6b82;font-size:14px}
-.pill{display:inline-block;padding:4px 12px;border-radius:99px;background:#f1f5f9;font-size:14px;font-weight:600}
-.notice{padding:10px 14px;border-radius:12px;font-size:14px;font-weight:600}
+.brand{color:#1d4ed8;font-size:1.25rem;font-weight:700}
+.amount{margin:8px 0 0;font-size:min(2.25rem,8vw);font-weight:700;line-height:1.2;font-variant-numeric:tabular-nums}
+.muted{color:#5b6b82;font-size:.875rem}
+.pill{display:inline-block;padding:4px 12px;border-radius:99px;background:#f1f5f9;font-size:.875rem;font-weight:600}
+.notice{padding:10px 14px;border-radius:12px;font-size:.875rem;font-weight:600}
 .success{background:#f0fdf4;color:#15803d}
 .warning,.notice{background:#fffbeb;color:#92400e}
 .danger{background:#fef2f2;color:#b91c1c}
 dl{margin:16px 0 0}
-dl div{display:flex;justify-content:space-between;gap:16px;padding:10px 0;border-top:1px solid #e2e8f0}
+dl div{display:flex;flex-wrap:wrap;gap:0 16px;padding:10px 0;border-top:1px solid #e2e8f0}
 dt{flex:none;color:#5b6b82}
-dd{margin:0;font-weight:600;text-align:right;white-space:pre-line;unicode-bidi:isolate}
+dd{flex:auto;margin:0;font-weight:600;text-align:right;white-space:pre-line;unicode-bidi:isolate}
 .qr{width:148px;margin:0 auto}
 .qr svg{display:block}
 @page{size:A4;margin:18mm}

@@ -41,6 +41,10 @@ describe.each(Object.entries({fr, sw}))('%s', (_language, strings) => {
   });
 });
 
+it('never lets French punctuation wrap onto a line of its own', () => {
+  expect(flatten(fr).filter(([, text]) => / [?:!;»]|« /.test(text))).toEqual([]);
+});
+
 it('words each problem code in exactly one feature', () => {
   const keys = flatten(en).map(([key]) => key.replace(/_other$/, ''));
   const owners = (code: string) => keys.filter(key => key.endsWith(`.problems.${code}`));
@@ -69,6 +73,10 @@ it('writes dates in the chosen language, and days for the server in one form', (
   setLanguage('fr');
   expect(formatDate('2027-01-31')).toBe('31 janv. 2027');
   expect(dayOf(new Date(2027, 0, 31, 0, 30))).toBe('2027-01-31');
+  expect(formatAge(Date.now() - 300_000)).toBe('il y a 5 minutes');
+  setLanguage('sw');
+  expect(formatDate('2027-08-01')).toBe('1 Ago 2027');
+  expect(formatAge(Date.now() - 300_000)).toBe('dakika 5 zilizopita');
   setLanguage('en');
   expect(formatAge(Date.now() + 3_600_000)).toBe('a few seconds ago');
 });

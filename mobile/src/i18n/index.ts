@@ -11,6 +11,7 @@ import {create} from 'zustand';
 import {en} from './en';
 import {fr} from './fr';
 import {sw} from './sw';
+import {SWAHILI_AGES} from './sw/ages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -45,7 +46,8 @@ export const i18n = createInstance({
   interpolation: {escapeValue: false},
 });
 void i18n.use(initReactI18next).init();
-// Importing a locale makes it moment's global one.
+moment.updateLocale('sw', {relativeTime: SWAHILI_AGES});
+// Importing or updating a locale makes it moment's global one.
 moment.locale(currentLanguage());
 
 function apply(language: Language): void {

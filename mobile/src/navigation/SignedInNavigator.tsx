@@ -1,7 +1,9 @@
 import {keepSocketConnected} from '@api';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useEffect, type ComponentType, type ReactElement} from 'react';
+import {useEffect, type ComponentType, type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
 import {FEATURES, TAB_FEATURES} from './features';
 import {TabBar} from './TabBar';
 
@@ -14,9 +16,21 @@ const SCREENS = FEATURES.flatMap(feature => Object.entries(feature.screens ?? {}
 ][];
 const BACKGROUND = FEATURES.flatMap(feature => feature.background ?? []);
 
+/** In a browser, a tab that lies behind another would still take the keyboard's focus. */
+function TabScene({children}: {children: ReactNode}): ReactElement {
+  return (
+    <View className="flex-1" {...{inert: !useIsFocused()}}>
+      {children}
+    </View>
+  );
+}
+
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{headerShown: false}}>
+    <Tab.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenLayout={({children}) => <TabScene>{children}</TabScene>}
+      screenOptions={{headerShown: false}}>
       {Object.entries(TAB_FEATURES).map(
         ([name, {tab}]) => tab && <Tab.Screen key={name} name={name} component={tab.screen} />,
       )}

@@ -1,13 +1,14 @@
 import {Icon, Text, type IconType} from '@components/ui';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useKeyboardOpen} from '@utils/useKeyboardOpen';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Store from 'lucide-react-native/icons/store';
 import Wallet from 'lucide-react-native/icons/wallet';
-import {useEffect, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Pressable, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {TAB_FEATURES} from './features';
 import type {TabName} from './routes';
 
@@ -20,18 +21,6 @@ const ICONS: Record<TabName, IconType> = {
 };
 
 const useNoBadge = (): number => 0;
-
-function useKeyboardOpen(): boolean {
-  const [open, setOpen] = useState(false);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
-      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
-    ];
-    return () => listeners.forEach(listener => listener.remove());
-  }, []);
-  return open;
-}
 
 interface TabButtonProps {
   name: TabName;

@@ -38,7 +38,7 @@ export function StatusStrips(): ReactElement {
           testID="connection-banner"
           className="flex-row items-center gap-2 bg-warning-soft pl-5 pr-2">
           <Icon icon={online ? Hourglass : WifiOff} tone="warning" size={18} />
-          <Text variant="label" tone="warning" className="flex-1">
+          <Text variant="label" tone="warning" className="flex-1 py-1">
             {t(online ? 'unreachable' : 'offline')}
           </Text>
           <Pressable

@@ -14,6 +14,9 @@ export const fileSystem = {
   DocumentDirectoryPath: '/phone/documents',
   mkdir: async () => {},
   exists: async (path: string) => under(path).length > 0,
+  // Every file counts as old.
+  readDir: async (path: string) =>
+    under(path).map(name => ({name: name.slice(path.length + 1), mtime: new Date(0)})),
   copyFile: async (from: string, to: string) => void storedFiles.set(to, fileAt(from)),
   async moveFile(from: string, to: string) {
     storedFiles.set(to, fileAt(from));

@@ -4,6 +4,7 @@ import {
   pageSchema,
   recordEditSchema,
   recordEntrySchema,
+  recordExportSchema,
   recordFilterSchema,
   recordQuerySchema,
   recordRequestSchema,
@@ -46,7 +47,7 @@ export function recordRoutes(api: Api, ctx: Context): void {
   );
   api.get(
     '/records.csv',
-    {schema: {summary: 'Records as CSV', querystring: recordFilterSchema}},
+    {schema: {summary: 'Records as CSV', querystring: recordExportSchema}},
     async ({caller, query}, reply) =>
       sendCsv(
         reply,

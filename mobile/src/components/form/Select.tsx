@@ -89,6 +89,7 @@ export function Select<Value extends string>({
               </View>
             )}
             renderItem={renderOption}
+            flatListProps={{accessibilityLabel: field.label}}
             autoScroll={false}
             inverted={false}
             fontFamily={FONTS.regular}

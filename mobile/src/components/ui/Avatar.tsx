@@ -9,7 +9,7 @@ interface AvatarProps {
   size?: number;
 }
 
-function initialsOf(name: string): string {
+function monogram(name: string): string {
   const letters = name.split(/\s+/).flatMap(word => word.match(/[\p{L}\p{N}]\p{M}*/u) ?? []);
   return letters.slice(0, 2).join('').toUpperCase();
 }
@@ -27,7 +27,7 @@ export function Avatar({name, photoUrl, size = 44}: AvatarProps): ReactElement {
         tone="accent"
         allowFontScaling={false}
         style={{fontSize: size * 0.36, lineHeight: size * 0.5}}>
-        {initialsOf(name)}
+        {monogram(name)}
       </Text>
       {uri ? <Image source={{uri}} style={StyleSheet.absoluteFill} /> : null}
     </View>

@@ -1,7 +1,7 @@
 import {useColors} from '@theme';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import Dialog from 'react-native-dialog';
 import {create} from 'zustand';
 import {Button} from './Button';
@@ -31,6 +31,7 @@ export function confirm(question: Question): Promise<boolean> {
 export function ConfirmHost(): ReactElement | null {
   const {t} = useTranslation();
   const colors = useColors();
+  const {height} = useWindowDimensions();
   const question = useOpenQuestion(state => state.question);
   if (!question) return null;
   return (
@@ -48,12 +49,16 @@ export function ConfirmHost(): ReactElement | null {
         borderRadius: 24,
         padding: 20,
         width: 320,
+        maxHeight: height * 0.85,
       }}>
-      <View className="gap-2">
-        <Text variant="heading">{question.title}</Text>
-        {question.message ? <Text tone="muted">{question.message}</Text> : null}
+      <ScrollView tabIndex={0}>
+        <View className="gap-2">
+          <Text variant="heading">{question.title}</Text>
+          {question.message ? <Text tone="muted">{question.message}</Text> : null}
+        </View>
+      </ScrollView>
+      <View className="gap-2 pt-5">
         <Button
-          className="mt-3"
           label={question.confirmLabel}
           variant={question.destructive ? 'danger' : 'primary'}
           onPress={() => answer(true)}

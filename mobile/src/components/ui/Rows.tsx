@@ -40,7 +40,12 @@ export function ListRow({
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
-          <Text variant="label" weight="regular" tone="muted" numberOfLines={2}>
+          <Text
+            variant="label"
+            weight="regular"
+            tone="muted"
+            // A handle or an address is shortened, since it has no place to break.
+            numberOfLines={subtitle.includes(' ') ? 2 : 1}>
             {subtitle}
           </Text>
         ) : (
@@ -65,6 +70,50 @@ export function ListRow({
     <View testID={testID} className={look}>
       {content}
     </View>
+  );
+}
+
+interface LedgerRowProps {
+  leading: ReactNode;
+  title: string;
+  /** A name is shortened to keep the amount beside it. Other titles send the amount below. */
+  titleIsName?: boolean;
+  amount: ReactNode;
+  detail: string;
+  status?: ReactNode;
+  onPress: () => unknown;
+  testID: string;
+}
+
+/** An amount over its status. Each takes a line of its own sooner than be squeezed. */
+export function LedgerRow(props: LedgerRowProps): ReactElement {
+  const {leading, title, titleIsName, amount, detail, status, onPress, testID} = props;
+  const line = 'flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5';
+  return (
+    <Pressable
+      role="button"
+      testID={testID}
+      onPress={() => onPress()}
+      className="flex-row items-center gap-3 rounded-card border border-line bg-card p-3 active:bg-sunken">
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <View className={line}>
+          <Text
+            weight="semibold"
+            numberOfLines={titleIsName ? 1 : 2}
+            className={titleIsName ? 'grow basis-24' : 'shrink'}>
+            {title}
+          </Text>
+          <View className="max-w-full">{amount}</View>
+        </View>
+        <View className={line}>
+          <Text variant="caption" numberOfLines={3} className="grow basis-28">
+            {detail}
+          </Text>
+          {status}
+        </View>
+      </View>
+    </Pressable>
   );
 }
 

@@ -1,5 +1,6 @@
 import {useAppNavigation} from '@navigation/routes';
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useRoute} from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Settings from 'lucide-react-native/icons/settings';
 import {useContext, type ReactElement, type ReactNode} from 'react';
@@ -45,7 +46,7 @@ function Header({title, subtitle, leading, actions, onBack}: HeaderProps): React
       {leading && <View className="mr-2">{leading}</View>}
       <View className="flex-1">
         <Text
-          variant={hasBack ? 'heading' : 'title'}
+          variant={hasBack || leading ? 'heading' : 'title'}
           maxFontSizeMultiplier={1.4}
           numberOfLines={leading ? 1 : 2}>
           {title}
@@ -78,10 +79,14 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const {bottom} = useSafeAreaInsets();
   const isTab = useIsTab();
+  const route = useRoute();
   const pull = usePullToRefresh(onRefresh);
   const spacing = padded ? 'gap-4 px-5 pb-5 pt-2' : '';
   return (
-    <View className="flex-1 bg-page" style={{paddingBottom: isTab ? 0 : bottom}}>
+    <View
+      testID={`screen-${route.name}`}
+      className="flex-1 bg-page"
+      style={{paddingBottom: isTab ? 0 : bottom}}>
       {header.title !== undefined && <Header {...header} />}
       {scroll ? (
         <ScrollView

@@ -59,7 +59,7 @@ export function Sheet({
               <GestureDetector gesture={pullDown}>
                 <View collapsable={false}>
                   <View className="mt-2 h-1 w-10 self-center rounded-full bg-line" />
-                  <View className="min-h-11 justify-center pl-5 pr-14">
+                  <View className="min-h-11 justify-center py-1 pl-5 pr-14">
                     <Text variant="heading">{title}</Text>
                   </View>
                 </View>
@@ -72,9 +72,9 @@ export function Sheet({
             )}
           </View>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.shrink}>
-            <View className="gap-3 px-5 pb-4 pt-1">{children}</View>
+            <View className="gap-3 px-5 pb-3 pt-1">{children}</View>
           </ScrollView>
-          {footer ? <View className="gap-2 px-5 pb-4 pt-1">{footer}</View> : null}
+          {footer ? <View className="gap-2 border-t border-line px-5 py-3">{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>

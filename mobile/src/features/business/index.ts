@@ -1,13 +1,13 @@
 import type {AppFeature} from '@navigation/routes';
 import {BusinessHomeScreen} from './presentation/screens/BusinessHomeScreen';
 import {BusinessProfileScreen} from './presentation/screens/BusinessProfileScreen';
-import {CreateBusinessScreen} from './presentation/screens/CreateBusinessScreen';
+import {NewBusinessScreen} from './presentation/screens/NewBusinessScreen';
 import {CustomerEditorScreen} from './presentation/screens/CustomerEditorScreen';
 import {CustomersScreen} from './presentation/screens/CustomersScreen';
 import {PayoutScreen} from './presentation/screens/PayoutScreen';
 
 export {BUSINESS_KEY, useBusiness} from './data/business';
-export {useCustomers} from './data/customers';
+export {useCustomerSearch} from './data/customers';
 export {PersonPicker} from './presentation/components/PersonPicker';
 export {WithBusiness} from './presentation/components/WithBusiness';
 
@@ -24,7 +24,7 @@ declare module '@navigation/routes' {
 export const businessFeature: AppFeature = {
   tab: {screen: BusinessHomeScreen},
   screens: {
-    CreateBusiness: CreateBusinessScreen,
+    CreateBusiness: NewBusinessScreen,
     BusinessProfile: BusinessProfileScreen,
     Payout: PayoutScreen,
     Customers: CustomersScreen,

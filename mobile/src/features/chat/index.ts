@@ -1,6 +1,6 @@
 import type {AppFeature} from '@navigation/routes';
 import {OutboxRunner} from '@services/outbox';
-import {useUnreadCount} from './data/list';
+import {useUnreadTotal} from './data/list';
 import {ChatSync} from './presentation/ChatSync';
 import {ChatsScreen} from './presentation/screens/ChatsScreen';
 import {ConversationScreen} from './presentation/screens/ConversationScreen';
@@ -10,7 +10,7 @@ export {useChatAddOn, type ChatAddOn, type ChatCardProps} from './presentation/a
 export {onIncomingMessage} from './presentation/ChatSync';
 
 export const chatFeature: AppFeature = {
-  tab: {screen: ChatsScreen, useBadge: useUnreadCount},
+  tab: {screen: ChatsScreen, useBadge: useUnreadTotal},
   screens: {Conversation: ConversationScreen, FindPeople: FindPeopleScreen},
   background: [OutboxRunner, ChatSync],
 };

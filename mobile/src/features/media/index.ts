@@ -1,4 +1,5 @@
 import type {AppFeature} from '@navigation/routes';
+import {PhotoSweeper} from './presentation/PhotoSweeper';
 
 export {
   discardPhoto,
@@ -12,4 +13,4 @@ export {Photo} from './presentation/components/Photo';
 export {PhotoField} from './presentation/components/PhotoField';
 export {usePhotoPicker} from './presentation/hooks/usePhotoPicker';
 
-export const mediaFeature: AppFeature = {};
+export const mediaFeature: AppFeature = {background: [PhotoSweeper]};

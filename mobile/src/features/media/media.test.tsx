@@ -1,11 +1,13 @@
 import {ConfirmHost} from '@components/ui/Confirm';
 import '@i18n';
 import {permissions} from '@services/permissions';
+import {writeRow, type Row} from '@services/outbox/rows';
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {phone} from '../../../test/phone';
 import {PhotoField} from '.';
+import {sweepPhotos} from './data/photos';
 
 async function pickFromGallery() {
   const onChange = jest.fn();
@@ -32,6 +34,31 @@ it('hands the form a photo that is kept on the phone', async () => {
   await waitFor(() => expect(onChange).toHaveBeenCalledTimes(1));
   const [{id}] = onChange.mock.calls[0];
   expect([...phone.files.keys()].some(path => path.endsWith(id))).toBe(true);
+});
+
+const keptPhotos = () =>
+  [...phone.files.keys()].flatMap(path => path.match(/(?<=\/picked\/).*/) ?? []);
+
+const queue = (id: string) => writeRow('someone', {id: 'item', payload: {photo: {id}}} as Row);
+
+it('deletes a photo that is replaced, and one that is left in a closed form', async () => {
+  const onChange = await pickFromGallery();
+  await waitFor(() => expect(onChange).toHaveBeenCalledTimes(1));
+  phone.device.photos = [Buffer.from('a better photo')];
+  fireEvent.press(screen.getByRole('button', {name: 'Add photo'}));
+  fireEvent.press(await screen.findByText('Choose from gallery'));
+  await waitFor(() => expect(keptPhotos()).toEqual([onChange.mock.calls[1][0].id]));
+
+  screen.unmount();
+  await waitFor(() => expect(keptPhotos()).toEqual([]));
+});
+
+it('sweeps away stray photos, but not one that any user’s outbox holds', async () => {
+  for (const id of ['queued.jpg', 'stray.jpg'])
+    phone.files.set(`/phone/documents/picked/${id}`, Buffer.from('a photo'));
+  await queue('queued.jpg');
+  await sweepPhotos();
+  expect(keptPhotos()).toEqual(['queued.jpg']);
 });
 
 it('explains a denied permission, and offers the settings', async () => {

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Call} from '@amps/core';
 import {socket} from '@api';
+import {setLanguage} from '@i18n';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AppState, Platform} from 'react-native';
 import {io} from 'socket.io-client';
@@ -16,7 +17,10 @@ let conversationId: string;
 
 beforeAll(async () => void (sandbox = await startSandbox()));
 afterAll(() => sandbox.stop());
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  act(() => setLanguage('en'));
+});
 
 beforeEach(async () => {
   phone.reset();
@@ -75,6 +79,22 @@ it('announces money once, not again for its card, and opens the receipt', async 
   await shows([{title: 'You received ₦25.00', body: 'From Kofi Boateng'}]);
   act(() => phone.tray.tap(`money:${id}`));
   expect(topRoute()).toMatchObject({name: 'Receipt', params: {transactionId: id}});
+});
+
+it.each([
+  ['fr', /^Vous avez reçu 100,00\s₦$/],
+  ['sw', /^Umepokea ₦100\.00$/],
+] as const)('announces money in %s', async (language, title) => {
+  act(() => setLanguage(language));
+  await sandbox.fund(peer, 10_000);
+  await peer.request('POST', '/transfers', {
+    recipientId: me.user.id,
+    amountMinor: 10_000,
+    currency: 'NGN',
+    idempotencyKey: randomUUID(),
+    proof: {pin: PIN},
+  });
+  await shows([{title: expect.stringMatching(title)}]);
 });
 
 it('announces a call in the background, and replaces that with the missed call', async () => {

@@ -5,14 +5,14 @@ import {eraseSavedIntents} from './data/intents';
 import {ResumedPaymentSheet} from './presentation/components/OpenPayments';
 import {PaymentWatcher} from './presentation/components/PaymentWatcher';
 
+export {MASKED_AMOUNT, useBalanceText, useBalanceVisibility} from './data/balanceVisibility';
 export {useBiometricApproval} from './data/deviceKey';
 export {SECURITY_QUERY_KEY, useSecurityStatus} from './data/security';
 export {historyQueryKey, useTransaction, useWallet, WALLET_QUERY_KEY} from './data/wallet';
 export {paymentBlock} from './domain/blocks';
 export type {PaymentOrder} from './domain/order';
-export {AmountEntry, CurrencyChips} from './presentation/components/AmountEntry';
+export {AmountEntry, AmountKeys, CurrencyChips} from './presentation/components/AmountEntry';
 export {BlockNotice} from './presentation/components/BlockNotice';
-export {LargeFigure} from './presentation/components/LargeFigure';
 export {NewPinEntry} from './presentation/components/NewPinEntry';
 export {OpenPaymentRows, useOpenPaymentCount} from './presentation/components/OpenPayments';
 export {PaymentSheet} from './presentation/components/PaymentSheet';

@@ -73,7 +73,11 @@ export const business = {
     remove: 'Remove payout details',
     saved: 'Payout details saved',
   },
-  people: {search: 'Handle or phone number', none: 'Nobody found. Check the handle or the number.'},
+  people: {
+    hint: 'Type their @handle or their whole phone number.',
+    search: 'Handle or phone number',
+    none: 'Nobody found. Check the handle or the number.',
+  },
   customers: {
     title: 'Customers',
     one: 'Customer',

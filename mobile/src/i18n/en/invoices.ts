@@ -55,6 +55,7 @@ export const invoices = {
     markPaidEffect:
       'This adds the income to your records and closes the link. No money moves, and it cannot be undone.',
     void: 'Void invoice',
+    keep: 'Keep it open',
     voidAsk: 'Void this invoice?',
     voidEffect: 'It keeps its number and can no longer be paid. This cannot be undone.',
     willRefund: 'A mobile money payment is under way. If it arrives, it will be refunded.',

@@ -59,18 +59,5 @@ export const records = {
     addAgain: 'Add it again',
     discard: 'Discard my change',
   },
-  categories: {
-    sales: 'Sales',
-    services: 'Services',
-    other: 'Other',
-    stock: 'Stock',
-    transport: 'Transport',
-    rent: 'Rent',
-    wages: 'Wages',
-    utilities: 'Power and water',
-    airtime: 'Airtime and data',
-    equipment: 'Equipment',
-    taxes: 'Taxes and fees',
-  },
   problems: {},
 };

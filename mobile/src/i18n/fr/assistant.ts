@@ -2,7 +2,7 @@ import type {assistant as english} from '../en/assistant';
 
 export const assistant: typeof english = {
   title: 'Assistant',
-  introTitle: 'Des questions sur votre activité ?',
+  introTitle: 'Des questions sur votre activité ?',
   intro:
     'Je lis vos propres comptes et je prépare des factures. Je n’enregistre rien et ne déplace jamais d’argent.',
   request: 'Votre demande',
@@ -16,10 +16,10 @@ export const assistant: typeof english = {
   prompts: {
     sales: 'Résume mes ventes de ce mois',
     draft: 'Prépare une facture',
-    debtors: 'Qui me doit de l’argent ?',
-    overdue: 'Quelles factures sont en retard ?',
+    debtors: 'Qui me doit de l’argent ?',
+    overdue: 'Quelles factures sont en retard ?',
     profit: 'Mon bénéfice du mois dernier',
-    formalize: 'Que reste-t-il à formaliser ?',
+    formalize: 'Que reste-t-il à formaliser ?',
   },
   problems: {
     assistant_limit:

@@ -78,8 +78,9 @@ export const business: typeof english = {
     saved: 'Compte de versement enregistré',
   },
   people: {
-    search: 'Identifiant ou numéro',
-    none: 'Personne ne correspond. Vérifiez l’identifiant ou le numéro.',
+    hint: 'Saisissez son @pseudo ou son numéro complet.',
+    search: 'Pseudo ou numéro',
+    none: 'Personne ne correspond. Vérifiez le pseudo ou le numéro.',
   },
   customers: {
     title: 'Clients',
@@ -99,7 +100,7 @@ export const business: typeof english = {
     linkHint:
       'Un client lié reçoit ses factures par message et peut payer depuis son portefeuille.',
     invoices: 'Voir les factures',
-    deleteAsk: 'Supprimer {{name}} ?',
+    deleteAsk: 'Supprimer {{name}} ?',
   },
   problems: {
     business_exists: 'Vous avez déjà une entreprise.',
@@ -107,7 +108,7 @@ export const business: typeof english = {
     currency_fixed: 'La devise ne change plus dès qu’il existe une facture ou une écriture.',
     currency_changed:
       'La devise de votre entreprise a changé depuis cette saisie. Vérifiez les montants et enregistrez à nouveau.',
-    customer_has_invoices: 'Ce client a des factures : il ne peut pas être supprimé.',
+    customer_has_invoices: 'Ce client a des factures : il ne peut pas être supprimé.',
     customer_not_found: 'Ce client a été supprimé. Choisissez-en un autre.',
     version_conflict:
       'Ceci a aussi été modifié sur un autre appareil. Choisissez la version à garder.',

@@ -1,14 +1,14 @@
 import type {chat as english} from '../en/chat';
 
 export const chat: typeof english = {
-  title: 'Discussions',
+  title: 'Messages',
   conversation: 'Discussion',
   newChat: 'Nouvelle discussion',
   search: 'Pseudo ou numéro',
   noChats: 'Aucune discussion',
   noChatsHint: 'Trouvez quelqu’un par son pseudo ou son numéro, et dites bonjour.',
   findPeople: 'Trouver quelqu’un',
-  findTitle: 'Qui cherchez-vous ?',
+  findTitle: 'Qui cherchez-vous ?',
   findHint: 'Saisissez son pseudo ou son numéro complet. On peut vous trouver sous @{{handle}}.',
   nobodyFound: 'Personne trouvé',
   nobodyFoundHint: 'Vérifiez le pseudo. Un numéro d’un autre pays doit porter son indicatif.',
@@ -47,15 +47,15 @@ export const chat: typeof english = {
   youBlocked: 'Vous avez bloqué {{name}}.',
   payment: {
     transfer: {out: 'Vous avez envoyé', in: 'Vous avez reçu'},
-    return: {out: 'Vous avez rendu', in: 'On vous a rendu'},
+    return: {out: 'Vous avez remboursé', in: 'On vous a remboursé'},
     reversal: {out: 'Annulé par Amps', in: 'Remboursé par Amps'},
     invoice_payment: {out: 'Vous avez payé une facture', in: 'Facture encaissée'},
-    status: {pending: 'En attente', completed: 'Effectué', failed: 'Échoué', reversed: 'Annulé'},
+    status: {pending: 'En attente', completed: 'Effectué', failed: 'Échoué', reversed: 'Remboursé'},
     about: 'Concerne le paiement précédent de',
     receipt: 'Voir le reçu',
-    giveBack: 'Rendre',
-    askBack: 'Demander le retour',
-    askTitle: 'Demander le retour de {{amount}} ?',
+    giveBack: 'Rembourser',
+    askBack: 'Se faire rembourser',
+    askTitle: 'Demander le remboursement de {{amount}} ?',
     askHint:
       '{{name}} recevra un message sur ce paiement. Seule cette personne peut rendre l’argent.',
     ask: 'Envoyer la demande',
@@ -63,7 +63,7 @@ export const chat: typeof english = {
   },
   problems: {
     self_chat: 'C’est votre propre compte. Choisissez quelqu’un d’autre.',
-    chat_blocked: 'Cette discussion est bloquée : les messages et les appels ne passent pas.',
+    chat_blocked: 'Cette discussion est bloquée : les messages et les appels ne passent pas.',
     chat_closed: 'Ce compte a été supprimé et ne peut plus être joint.',
     client_id_reused: 'Ce message n’a pas pu partir. Supprimez-le et écrivez-le à nouveau.',
   },

@@ -27,7 +27,7 @@ export const common: typeof english = {
   offline: 'Vous êtes hors ligne',
   needsConnection: 'Une connexion est nécessaire.',
   unreachable: 'Amps tarde à répondre',
-  sandbox: 'Mode test : argent fictif',
+  sandbox: 'Mode test : argent fictif',
   notLoaded: 'Le chargement a échoué',
   notSaved: 'Pas encore sur ce téléphone',
   notSavedHint: 'Le chargement se fera dès que vous aurez une connexion.',
@@ -47,7 +47,7 @@ export const common: typeof english = {
     action: 'Rouvrir Amps',
   },
   leave: {
-    title: 'Abandonner votre saisie ?',
+    title: 'Abandonner votre saisie ?',
     message: 'Elle n’a pas été enregistrée.',
     discard: 'Abandonner',
     stay: 'Continuer la saisie',

@@ -1,11 +1,15 @@
 import type {funding as english} from '../en/funding';
 
 export const funding: typeof english = {
-  topup: {title: 'Recharger', account: 'Payer depuis', next: 'Validez la demande sur ce téléphone'},
+  topup: {
+    title: 'Ajouter de l’argent',
+    account: 'Payer depuis',
+    next: 'Validez la demande sur ce téléphone',
+  },
   withdrawal: {
     title: 'Retirer',
     account: 'Retirer vers',
-    next: 'Réservé jusqu’à l’arrivée, sinon rendu',
+    next: 'Mis de côté, et rendu en cas d’échec',
   },
   next: 'Ensuite',
   chooseAccount: 'Choisir un compte',
@@ -28,7 +32,7 @@ export const funding: typeof english = {
     accountName: 'Nom du titulaire',
     accountNameRule: 'Saisissez le nom du titulaire, de 2 à 80 caractères, sans $.',
     bankCode: 'Code banque',
-    bankCodeHint: 'Facultatif : code banque, guichet ou SWIFT',
+    bankCodeHint: 'Facultatif : code banque, guichet ou SWIFT',
     bankCodeRule: 'Un code banque comporte au plus 15 lettres ou chiffres.',
   },
   holder: {
@@ -43,7 +47,7 @@ export const funding: typeof english = {
   },
   problems: {
     no_provider:
-      'Les recharges et les retraits sont désactivés en {{currency}}, car aucun opérateur mobile money n’est raccordé. Vous pouvez toujours envoyer et recevoir.',
+      'Les dépôts et les retraits sont désactivés en {{currency}}, car aucun opérateur mobile money n’est raccordé. Vous pouvez toujours envoyer et recevoir.',
     amount_step: 'L’opérateur n’accepte que des multiples de {{limit}}.',
     amount_below_minimum: 'L’opérateur accepte {{limit}} au minimum.',
     amount_above_maximum: 'L’opérateur accepte au plus {{limit}} à la fois.',
@@ -52,6 +56,6 @@ export const funding: typeof english = {
     invalid_phone:
       'Saisissez un numéro de mobile. Pour un autre pays, commencez par + et son indicatif.',
     too_many_pending:
-      'Trop de recharges sont restées impayées depuis une heure. Validez celles en attente ou réessayez plus tard.',
+      'Trop de dépôts sont restés impayés depuis une heure. Validez ceux en attente ou réessayez plus tard.',
   },
 };

@@ -60,15 +60,16 @@ export const invoices: typeof english = {
     sendingByChat: 'En route vers la discussion',
     pdf: 'Partager le PDF',
     markPaid: 'Marquer comme payée',
-    markPaidAsk: 'Vous a-t-on payé en dehors d’Amps ?',
+    markPaidAsk: 'Vous a-t-on payé en dehors d’Amps ?',
     markPaidEffect:
       'La recette est ajoutée à vos comptes et le lien est fermé. Aucun argent ne bouge, et c’est définitif.',
     void: 'Annuler la facture',
-    voidAsk: 'Annuler cette facture ?',
+    keep: 'Garder la facture',
+    voidAsk: 'Annuler cette facture ?',
     voidEffect: 'Elle garde son numéro et ne peut plus être payée. C’est définitif.',
     willRefund: 'Un paiement mobile money est en cours. S’il arrive, il sera remboursé.',
     delete: 'Supprimer le brouillon',
-    deleteAsk: 'Supprimer ce brouillon ?',
+    deleteAsk: 'Supprimer ce brouillon ?',
     needConnection: 'Il faut une connexion pour marquer comme payée ou annuler.',
   },
   link: {
@@ -78,9 +79,9 @@ export const invoices: typeof english = {
     open: 'Ouvrir',
     page: 'Page de paiement',
     scan: 'Scannez pour payer {{amount}}',
-    message: '{{business}} : facture {{number}} de {{amount}}. Payez par mobile money : {{url}}',
+    message: '{{business}} : facture {{number}} de {{amount}}. Payez par mobile money : {{url}}',
     failed:
-      'La page ne s’est pas chargée. Un paiement commencé se poursuit : vérifiez la facture avant de payer à nouveau.',
+      'La page ne s’est pas chargée. Un paiement commencé se poursuit : vérifiez la facture avant de payer à nouveau.',
   },
   unsent: {
     queued: 'En attente',
@@ -95,7 +96,7 @@ export const invoices: typeof english = {
     keepMine: 'Garder ma version',
     saveAsNew: 'En faire un nouveau brouillon',
     discard: 'Abandonner mes modifications',
-    discardAsk: 'Abandonner ce qui n’est pas synchronisé ?',
+    discardAsk: 'Abandonner ce qui n’est pas synchronisé ?',
   },
   pay: {
     open: 'Vérifier et payer',
@@ -112,12 +113,12 @@ export const invoices: typeof english = {
     invoice_not_sent: 'Envoyez d’abord cette facture.',
     invoice_already_sent: 'Une facture envoyée ne se supprime pas. Annulez-la.',
     invoice_payment_pending:
-      'Un paiement de cette facture est en cours : elle ne peut pas changer maintenant.',
+      'Un paiement de cette facture est en cours : elle ne peut pas changer maintenant.',
     invoice_changed:
       'L’entreprise a modifié cette facture. Vérifiez le nouveau total avant de payer.',
     invoice_customer_fixed:
       'Une facture envoyée garde son client. Annulez-la et créez-en une autre.',
-    invoice_due_date_fixed: 'Cette facture est en retard : elle garde son échéance.',
+    invoice_due_date_fixed: 'Cette facture est en retard : elle garde son échéance.',
     invoice_total_zero: 'Le total doit être supérieur à zéro.',
     invoice_too_large: 'Ce total est trop élevé pour une seule facture.',
     invoice_needs_recipient: 'Ce client n’est lié à aucun compte Amps. Choisissez le destinataire.',

@@ -4,13 +4,13 @@ export const media: typeof english = {
   add: 'Ajouter une photo',
   change: 'Changer la photo',
   remove: 'Retirer la photo',
-  view: 'Voir : {{label}}',
+  view: 'Voir : {{label}}',
   sheetTitle: 'Ajouter une photo',
   library: 'Choisir dans la galerie',
   camera: 'Prendre une photo',
   zoomIn: 'Agrandir',
   zoomOut: 'Réduire',
-  loadAgain: '{{label}} : échec du chargement. Réessayer',
+  loadAgain: '{{label}} : échec du chargement. Réessayer',
   notLoaded: 'La photo entière n’a pas pu être chargée. Vérifiez votre connexion.',
   denied: {
     library: {

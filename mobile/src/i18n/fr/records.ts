@@ -8,7 +8,7 @@ export const records: typeof english = {
   clearFilter: 'Effacer le filtre',
   from: 'Depuis le {{date}}',
   to: 'Jusqu’au {{date}}',
-  partial: 'Vous êtes hors ligne : seules vos écritures récentes ont été parcourues.',
+  partial: 'Vous êtes hors ligne : seules vos écritures récentes ont été parcourues.',
   empty: 'Aucune écriture',
   emptyHint:
     'Notez vos recettes et vos dépenses. Les factures payées s’ajoutent ici toutes seules.',
@@ -25,7 +25,7 @@ export const records: typeof english = {
   note: 'Note',
   receipt: 'Photo du reçu',
   notKept: 'Impossible d’enregistrer sur votre téléphone. Libérez de l’espace et réessayez.',
-  deleteTitle: 'Supprimer cette écriture ?',
+  deleteTitle: 'Supprimer cette écriture ?',
   deleteMessage: 'Elle disparaîtra définitivement de votre registre et de vos totaux.',
   conflictToast:
     'Une écriture a aussi été modifiée sur un autre appareil. Ouvrez le registre pour choisir.',
@@ -46,9 +46,9 @@ export const records: typeof english = {
   linked: {
     notice: 'Cette écriture a été créée au paiement d’une facture.',
     open: 'Ouvrir la facture',
-    editTitle: 'Modifier cette écriture ?',
+    editTitle: 'Modifier cette écriture ?',
     warning:
-      'Elle provient d’une facture payée. La facture reste payée et votre portefeuille ne change pas : votre registre ne leur correspondra plus.',
+      'Elle provient d’une facture payée. La facture reste payée et votre portefeuille ne change pas : votre registre ne leur correspondra plus.',
   },
   unsent: {
     title: 'Modification non envoyée',
@@ -63,19 +63,6 @@ export const records: typeof english = {
     keepTheirs: 'Garder l’autre',
     addAgain: 'L’ajouter à nouveau',
     discard: 'Abandonner ma modification',
-  },
-  categories: {
-    sales: 'Ventes',
-    services: 'Services',
-    other: 'Autre',
-    stock: 'Stock',
-    transport: 'Transport',
-    rent: 'Loyer',
-    wages: 'Salaires',
-    utilities: 'Eau et électricité',
-    airtime: 'Crédit et données',
-    equipment: 'Matériel',
-    taxes: 'Impôts et taxes',
   },
   problems: {},
 };

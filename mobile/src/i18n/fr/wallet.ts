@@ -16,7 +16,8 @@ export const wallet: typeof english = {
   },
   pinInvite: {
     title: 'Protégez votre argent par un code PIN',
-    message: 'Sans cela, quiconque tient votre téléphone pourrait en créer un.',
+    message:
+      'Sans cela, quiconque tient votre téléphone pourrait en créer un et dépenser votre argent.',
     action: 'Créer un code PIN',
   },
   codeReminder: {
@@ -41,8 +42,8 @@ export const wallet: typeof english = {
     currency: 'Devise',
   },
   types: {
-    transfer_out: 'Envoyé',
-    transfer_in: 'Reçu',
+    transfer_out: 'Argent envoyé',
+    transfer_in: 'Argent reçu',
     topup: 'Dépôts',
     withdrawal: 'Retraits',
     invoice_payment: 'Factures',
@@ -54,13 +55,13 @@ export const wallet: typeof english = {
   },
   send: {
     title: 'Envoyer de l’argent',
-    search: 'Identifiant ou numéro',
+    search: 'Pseudo ou numéro',
     recent: 'Récents',
     who: 'Qui payez-vous ?',
-    whoHint: 'Cherchez son @identifiant ou son numéro complet.',
+    whoHint: 'Cherchez son @pseudo ou son numéro complet.',
     nobody: 'Aucune personne trouvée',
     nobodyHint:
-      'Vérifiez l’identifiant ou saisissez le numéro entier. Cette personne doit avoir un compte Amps.',
+      'Vérifiez le pseudo ou saisissez le numéro entier. Cette personne doit avoir un compte Amps.',
     note: 'Note',
     notePlaceholder: 'C’est pour quoi ? (facultatif)',
     badNote: 'La note contient un caractère caché impossible à envoyer. Ressaisissez-la.',
@@ -85,9 +86,9 @@ export const wallet: typeof english = {
     pdf: 'Partager en PDF',
     qr: 'Code QR du lien de ce reçu',
     sendAgain: 'Envoyer à nouveau',
-    return: 'Renvoyer ce paiement',
+    return: 'Rembourser ce paiement',
     original: 'Voir le paiement d’origine',
-    wrongPerson: 'Mauvais destinataire ? Demandez-lui de renvoyer le paiement depuis son reçu.',
+    wrongPerson: 'Mauvais destinataire ? Demandez-lui de vous rembourser depuis son reçu.',
   },
   failures: {
     declined: 'La demande a été refusée.',
@@ -97,7 +98,7 @@ export const wallet: typeof english = {
     provider_refused: 'L’opérateur a refusé. Réessayez plus tard.',
     closed_by_operator: 'Après examen, Amps l’a clos comme non payé.',
     refunded:
-      'Votre opérateur a prélevé l’argent, mais Amps n’a pas pu l’ajouter : il est renvoyé sur ce compte.',
+      'Votre opérateur a prélevé l’argent, mais Amps n’a pas pu l’ajouter : il est remboursé sur ce compte.',
   },
   check: {
     title: 'Vérifier un reçu',
@@ -111,15 +112,15 @@ export const wallet: typeof english = {
       received: 'Cet argent vous est parvenu',
       pending: 'Pas encore : toujours en attente',
       failed: 'Ce paiement a échoué',
-      reversed: 'Cet argent est reparti',
+      reversed: 'Cet argent a été remboursé',
       sent_by_you: 'C’est vous qui avez payé',
-      not_yours: 'Aucun paiement de ce type ne vous est parvenu',
+      not_yours: 'Vous n’avez rien reçu sous cette référence',
     },
     advice: {
       received: 'Vérifiez aussi le montant et la date : un ancien reçu peut resservir.',
       pending: 'Attendez qu’il aboutisse avant de remettre quoi que ce soit.',
       failed: 'L’argent ne vous est pas parvenu.',
-      reversed: 'Il vous est parvenu, puis a été renvoyé à l’expéditeur.',
+      reversed: 'Il vous est parvenu, puis a été remboursé à l’expéditeur.',
       sent_by_you: 'Ce n’est pas de l’argent qui vous a été versé.',
       not_yours: 'Vérifiez chaque caractère. S’ils sont justes, n’acceptez pas ce reçu.',
     },

@@ -76,7 +76,8 @@ export const business: typeof english = {
     saved: 'Akaunti imehifadhiwa',
   },
   people: {
-    search: 'Jina la mtumiaji au namba ya simu',
+    hint: 'Andika @jina lake la mtumiaji au namba yake kamili ya simu.',
+    search: '@jina au namba',
     none: 'Hakuna aliyepatikana. Angalia jina au namba.',
   },
   customers: {

@@ -4,7 +4,7 @@ export const chat: typeof english = {
   title: 'Gumzo',
   conversation: 'Gumzo',
   newChat: 'Gumzo jipya',
-  search: 'Jina la mtumiaji au namba',
+  search: '@jina au namba',
   noChats: 'Bado hakuna gumzo',
   noChatsHint: 'Tafuta mtu kwa jina la mtumiaji au namba ya simu, kisha umsalimie.',
   findPeople: 'Tafuta watu',

@@ -18,7 +18,7 @@ export const feed: typeof english = {
   },
   accounts: {
     title: 'Akaunti za kufuata',
-    search: 'Jina la mtumiaji au namba',
+    search: '@jina au namba',
     show: 'Onyesha',
     suggested: 'Mapendekezo',
     following: 'Unafuata',
@@ -39,7 +39,7 @@ export const feed: typeof english = {
     over_one: 'Imezidi herufi {{count}}',
     over_other: 'Zimezidi herufi {{count}}',
     empty: 'Andika kitu au uweke picha.',
-    addPhotos: 'Weka picha ({{added}} kati ya {{most}})',
+    addPhotos: 'Weka picha ({{added}}/{{most}})',
     photo: 'Picha ya {{position}}',
     removePhoto: 'Ondoa picha ya {{position}}',
     audience: 'Mtu yeyote kwenye Amps anaweza kukufuata na kuona hili.',

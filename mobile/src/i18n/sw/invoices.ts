@@ -21,7 +21,7 @@ export const invoices: typeof english = {
     paid: 'Imelipwa',
     void: 'Imebatilishwa',
   },
-  beingPaid: 'Mtu anailipa kwa pesa ya simu. Bado haijalipwa, na haiwezi kuhaririwa kwa sasa.',
+  beingPaid: 'Mtu anailipa kwa simu. Bado haijalipwa, na haiwezi kuhaririwa kwa sasa.',
   paidVia: {
     wallet: 'Imelipwa ndani ya Amps. Pesa imeingia kwenye pochi yako na mapato kwenye kumbukumbu.',
     link: 'Imelipwa kupitia kiungo. Pesa imeingia kwenye pochi yako na mapato kwenye kumbukumbu.',
@@ -62,21 +62,22 @@ export const invoices: typeof english = {
     markPaidEffect:
       'Mapato yataongezwa kwenye kumbukumbu na kiungo kitafungwa. Hakuna pesa inayohama, na haiwezi kutenduliwa.',
     void: 'Batilisha ankara',
+    keep: 'Iache ilivyo',
     voidAsk: 'Ubatilishe ankara hii?',
     voidEffect: 'Itabaki na namba yake na haitaweza kulipwa tena. Haiwezi kutenduliwa.',
-    willRefund: 'Kuna malipo ya pesa ya simu yanayoendelea. Yakifika, yatarudishwa.',
+    willRefund: 'Kuna malipo ya pesa kwa simu yanayoendelea. Yakifika, yatarudishwa.',
     delete: 'Futa rasimu',
     deleteAsk: 'Ufute rasimu hii?',
     needConnection: 'Kuweka kuwa imelipwa na kubatilisha kunahitaji mtandao.',
   },
   link: {
     title: 'Kiungo cha malipo',
-    hint: 'Yeyote aliye nacho anaweza kuona ankara hii na kulipa kwa pesa ya simu.',
+    hint: 'Yeyote aliye nacho anaweza kuona ankara hii na kulipa kwa simu.',
     qr: 'Msimbo wa QR',
     open: 'Fungua',
     page: 'Ukurasa wa malipo',
     scan: 'Changanua ulipe {{amount}}',
-    message: '{{business}}: ankara {{number}} ya {{amount}}. Lipa kwa pesa ya simu: {{url}}',
+    message: '{{business}}: ankara {{number}} ya {{amount}}. Lipa kwa simu: {{url}}',
     failed:
       'Ukurasa haujafunguka. Malipo uliyoanza yanaendelea: angalia ankara kabla ya kulipa tena.',
   },
@@ -97,11 +98,11 @@ export const invoices: typeof english = {
   pay: {
     open: 'Kagua ulipe',
     fromWallet: 'Lipa {{amount}}',
-    byMobileMoney: 'Lipa kwa pesa ya simu',
+    byMobileMoney: 'Lipa kwa simu',
     paid: 'Ankara hii imelipwa. Hakuna cha kulipa tena.',
     void: 'Ankara hii imebatilishwa. Usiilipe.',
     otherPending:
-      'Malipo ya pesa ya simu ya ankara hii yanasubiri kuthibitishwa. Ikiwa ni yako, usilipe tena.',
+      'Malipo ya pesa kwa simu ya ankara hii yanasubiri kuthibitishwa. Ikiwa ni yako, usilipe tena.',
   },
   problems: {
     invoice_paid: 'Ankara hii tayari imelipwa.',

@@ -21,7 +21,7 @@ export const notifications: typeof english = {
     first_pin_hold: 'PIN imewekwa kwenye kifaa kingine',
     pin_changed: 'PIN yako imebadilishwa',
     passkey_added: 'Ufunguo wa siri umeongezwa',
-    frozen: 'Pochi yako imesitishwa',
+    frozen: 'Pochi yako imesimamishwa',
     token_reused: 'Kipindi cha kuingia kilitumika mahali pawili, na kimefungwa',
     notYou: 'Ikiwa si wewe, fungua Mipangilio sasa.',
   },

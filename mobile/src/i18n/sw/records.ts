@@ -3,7 +3,7 @@ import type {records as english} from '../en/records';
 export const records: typeof english = {
   title: 'Kumbukumbu',
   add: 'Ongeza rekodi',
-  export: 'Hamisha CSV',
+  export: 'Pakua CSV',
   filter: 'Chuja',
   clearFilter: 'Ondoa kichujio',
   from: 'Kuanzia {{date}}',
@@ -60,19 +60,6 @@ export const records: typeof english = {
     keepTheirs: 'Baki na lile jingine',
     addAgain: 'Iongeze tena',
     discard: 'Tupa badiliko langu',
-  },
-  categories: {
-    sales: 'Mauzo',
-    services: 'Huduma',
-    other: 'Mengineyo',
-    stock: 'Bidhaa',
-    transport: 'Usafiri',
-    rent: 'Kodi ya pango',
-    wages: 'Mishahara',
-    utilities: 'Umeme na maji',
-    airtime: 'Muda wa maongezi na data',
-    equipment: 'Vifaa',
-    taxes: 'Kodi na ada',
   },
   problems: {},
 };

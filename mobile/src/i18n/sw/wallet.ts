@@ -11,12 +11,12 @@ export const wallet: typeof english = {
   },
   actions: {
     send: 'Tuma',
-    add: 'Weka pesa',
-    withdraw: 'Toa pesa',
+    add: 'Weka',
+    withdraw: 'Toa',
   },
   pinInvite: {
     title: 'Linda pesa zako kwa PIN',
-    message: 'Usipoiweka, yeyote aliye na simu yako anaweza kuiweka.',
+    message: 'Usipoiweka, yeyote aliye na simu yako anaweza kuiweka na kutumia pesa zako.',
     action: 'Unda PIN',
   },
   codeReminder: {
@@ -49,11 +49,11 @@ export const wallet: typeof english = {
   statement: {
     title: 'Taarifa',
     hint: 'Faili ya CSV ya lahajedwali, yenye salio la mwanzo, linaloendelea na la mwisho. Acha tarehe wazi ili upate yote.',
-    download: 'Hamisha CSV',
+    download: 'Pakua CSV',
   },
   send: {
     title: 'Tuma pesa',
-    search: 'Jina la mtumiaji au namba',
+    search: '@jina au namba',
     recent: 'Wa hivi karibuni',
     who: 'Unamlipa nani?',
     whoHint: 'Tafuta @jina lake la mtumiaji au namba yake kamili ya simu.',
@@ -63,7 +63,7 @@ export const wallet: typeof english = {
     notePlaceholder: 'Ni ya nini? (si lazima)',
     badNote: 'Maelezo yana herufi iliyofichwa isiyoweza kutumwa. Yaandike upya.',
     addMoney: 'Weka pesa kwanza',
-    firstTime: 'Hujawahi kumlipa {{name}}. Kagua jina: huwezi kuzirudisha mwenyewe.',
+    firstTime: 'Hujawahi kumlipa {{name}}. Kagua jina: huwezi kurudisha pesa mwenyewe.',
     repeat: 'Tayari ulimtumia {{name}} {{amount}} saa {{time}}. Haya yatakuwa malipo ya pili.',
     otherCurrency: '{{name}} anatumia {{theirs}}, na atapokea {{currency}}. Hazibadilishwi.',
   },
@@ -84,11 +84,11 @@ export const wallet: typeof english = {
     sendAgain: 'Tuma tena',
     return: 'Rudisha malipo haya',
     original: 'Ona malipo ya awali',
-    wrongPerson: 'Umemlipa mtu asiye sahihi? Mwombe ayarudishe kupitia risiti yake.',
+    wrongPerson: 'Umekosea mpokeaji? Mwombe arudishe pesa kupitia risiti yake.',
   },
   failures: {
     declined: 'Ombi lilikataliwa.',
-    insufficient_funds: 'Akaunti ya pesa za simu haina pesa za kutosha.',
+    insufficient_funds: 'Akaunti ya pesa kwa simu haina pesa za kutosha.',
     unknown_account: 'Mtoa huduma haitambui akaunti hii. Kagua namba.',
     provider_limit: 'Hii imezidi kikomo cha mtoa huduma. Jaribu kiasi kidogo.',
     provider_refused: 'Mtoa huduma amekataa. Jaribu tena baadaye.',
@@ -106,8 +106,8 @@ export const wallet: typeof english = {
     submit: 'Kagua',
     verdicts: {
       received: 'Pesa hizi zimekufikia',
-      pending: 'Bado: yanasubiri',
-      failed: 'Malipo haya yalishindwa',
+      pending: 'Bado: malipo yanasubiri',
+      failed: 'Malipo haya hayakufanikiwa',
       reversed: 'Pesa hizi zilirudishwa',
       sent_by_you: 'Wewe ndiye uliyelipa',
       not_yours: 'Hakuna malipo kama haya yaliyokufikia',

@@ -1,4 +1,11 @@
-import {copyFile, DocumentDirectoryPath, exists, mkdir, unlink} from '@dr.pogodin/react-native-fs';
+import {
+  copyFile,
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  readDir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 import {launchCamera, launchImageLibrary, type Asset} from 'react-native-image-picker';
 import {newId} from '../ids';
 import {permissions} from '../permissions';
@@ -9,7 +16,7 @@ export type {PickedImage} from './types';
 const FOLDER = `${DocumentDirectoryPath}/picked`;
 
 // Worked out on each use, because iOS moves the documents folder when the app is updated.
-const pathOf = (image: PickedImage): string => `${FOLDER}/${image.id}`;
+const pathOf = (image: Pick<PickedImage, 'id'>): string => `${FOLDER}/${image.id}`;
 
 // The picker's own file is temporary, and may be gone before the outbox sends it.
 async function keep({uri = '', width = 0, height = 0}: Asset): Promise<PickedImage> {
@@ -54,5 +61,9 @@ export const images: Images = {
   },
   async discard(image) {
     if (await exists(pathOf(image))) await unlink(pathOf(image));
+  },
+  async keptBefore(time) {
+    const files = (await exists(FOLDER)) ? await readDir(FOLDER) : [];
+    return files.filter(file => Number(file.mtime) < time).map(file => ({id: file.name}));
   },
 };

@@ -30,7 +30,7 @@ async function shrinkAndKeep(file: File): Promise<PickedImage> {
   bitmap.close();
   const blob = await canvas.convertToBlob({type: 'image/jpeg', quality: JPEG_QUALITY});
   const id = `${newId()}.jpg`;
-  await onShelf(shelf => shelf.put(blob, id));
+  await onShelf(shelf => shelf.put(new File([blob], id, {type: blob.type}), id));
   return {id, width, height};
 }
 
@@ -62,5 +62,12 @@ export const images: Images = {
     URL.revokeObjectURL(addresses.get(id) ?? '');
     addresses.delete(id);
     await onShelf(shelf => shelf.delete(id));
+  },
+  async keptBefore(time) {
+    const ids = (await onShelf(shelf => shelf.getAllKeys())) as string[];
+    const files = await Promise.all(
+      ids.map(id => onShelf<Partial<File> | undefined>(shelf => shelf.get(id))),
+    );
+    return ids.filter((_, index) => (files[index]?.lastModified ?? 0) < time).map(id => ({id}));
   },
 };

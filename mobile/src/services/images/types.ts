@@ -20,5 +20,7 @@ export interface Images {
   /** Rejects if the copy is gone. */
   appendTo(form: FormData, field: string, image: PickedImage): Promise<void>;
   /** Deletes the copy, once it is uploaded or abandoned. */
-  discard(image: PickedImage): Promise<void>;
+  discard(image: Pick<PickedImage, 'id'>): Promise<void>;
+  /** The copies that were made before this time. */
+  keptBefore(time: number): Promise<Pick<PickedImage, 'id'>[]>;
 }

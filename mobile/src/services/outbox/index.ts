@@ -7,6 +7,7 @@ import {useStore} from 'zustand';
 import {itemsAmong, Outbox} from './outbox';
 import type {OutboxItem, OutboxKind, OutboxSender} from './types';
 
+export {isAwaited} from './rows';
 export type {OutboxItem, OutboxKind, OutboxSender} from './types';
 
 const PROBE_TIMEOUT_MS = 5000;

@@ -18,8 +18,10 @@ const rowSchema = z.object({
 });
 export type Row = z.infer<typeof rowSchema>;
 
+const PREFIX = 'outbox:';
+
 function keyOf(userId: string, id: string): string {
-  return `outbox:${userId}:${id}`;
+  return `${PREFIX}${userId}:${id}`;
 }
 
 async function keysOf(userId: string): Promise<string[]> {
@@ -39,6 +41,13 @@ async function readRow(key: string): Promise<Row | null> {
 export async function readRows(userId: string): Promise<Row[]> {
   const rows = await Promise.all((await keysOf(userId)).map(readRow));
   return rows.filter(row => row !== null).sort((a, b) => a.position - b.position);
+}
+
+/** Whether an unsent item names this id, whichever of the phone's users it waits for. */
+export async function isAwaited(id: string): Promise<boolean> {
+  const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(PREFIX));
+  const rows = await Promise.all(keys.map(key => AsyncStorage.getItem(key)));
+  return rows.some(row => row?.includes(id));
 }
 
 export function writeRow(userId: string, row: Row): Promise<void> {

@@ -33,11 +33,13 @@ const CSS = `${INVOICE_ITEMS_CSS}
 .hero{margin:16px 0;padding:20px;border-radius:24px;background:#0f172a;color:#fff}
 .hero .amount{margin:0 0 8px}.hero .pill:not(.success,.warning,.danger){color:#0f172a}
 .notice.success{background:#f0fdf4;color:#15803d}.notice.danger{background:#fef2f2;color:#b91c1c}
-label{display:block;margin-bottom:6px;font-size:14px;font-weight:600}
+label{display:block;margin-bottom:6px;font-size:.875rem;font-weight:600}
 input,button,.button{display:block;width:100%;min-height:56px;padding:15px;border-radius:12px;font:inherit}
 input{border:1px solid #5b6b82}
 button,.button{margin-top:12px;border:0;background:#2563eb;color:#fff;font-weight:600;text-align:center;text-decoration:none}
 button:active,.button:active{opacity:.8}.items{margin-top:0}
+.items tr{display:flex;flex-wrap:wrap;padding:8px 0}.items tr>*{flex:auto;padding:0!important;border:0!important}
+.items tr>:first-child{flex-basis:8em}.items :not(tfoot)>tr{border-bottom:1px solid #e2e8f0}.items .sum{border-top:2px solid}
 nav{text-align:center}nav a{display:inline-block;padding:12px}`;
 
 function page(language: Language, title: string, parts: string[]): string {

@@ -22,7 +22,7 @@ export function DatePicker(props: DatePickerProps): ReactElement {
         accessibilityValue={{text: shown}}
         accessibilityState={{expanded: open}}
         onPress={() => setOpen(!open)}
-        className="min-h-14 justify-center rounded-xl border border-line bg-card px-4 active:bg-sunken">
+        className="min-h-14 justify-center rounded-control border border-muted/50 bg-card px-4 active:bg-sunken">
         <Text className={`font-sans text-base ${value ? 'text-ink' : 'text-muted'}`}>{shown}</Text>
       </Pressable>
       {open && (

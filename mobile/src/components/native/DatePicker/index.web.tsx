@@ -19,7 +19,7 @@ export function DatePicker(props: DatePickerProps): ReactElement {
         if (target.value) onChange(target.value);
       }}
       onBlur={() => setIncomplete(false)}
-      className="box-border min-h-14 w-full min-w-0 rounded-xl border border-solid border-line bg-card px-4 font-sans text-base text-ink"
+      className="box-border min-h-14 w-full min-w-0 rounded-control border border-solid border-muted/50 bg-card px-4 font-sans text-base text-ink"
     />
   );
 }

@@ -4,23 +4,23 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useDebounced} from '@utils/useDebounced';
 import {BUSINESS_KEY} from './business';
 
-const CUSTOMERS_KEY = [...BUSINESS_KEY, 'customers'];
+const CUSTOMER_QUERIES = [...BUSINESS_KEY, 'customers'];
 const PAGE_SIZE = 100;
 
 type CustomerPages = ReturnType<typeof usePagedQuery<Customer>>;
 
 /** Searches the saved list at once, which also works offline, and the server if it has more. */
-export function useCustomers(search = ''): {query: CustomerPages; customers: Customer[]} {
+export function useCustomerSearch(search = ''): {query: CustomerPages; customers: Customer[]} {
   const term = customerSearchTerm(search);
   const q = useDebounced(search.trim());
   const all = usePagedQuery<Customer>({
-    queryKey: [...CUSTOMERS_KEY, 'all'],
+    queryKey: [...CUSTOMER_QUERIES, 'all'],
     path: '/customers',
     params: {limit: PAGE_SIZE},
     persist: true,
   });
   const found = usePagedQuery<Customer>({
-    queryKey: [...CUSTOMERS_KEY, 'search', q],
+    queryKey: [...CUSTOMER_QUERIES, 'search', q],
     path: '/customers',
     params: {q},
     enabled: q !== '' && all.hasNextPage,
@@ -31,9 +31,9 @@ export function useCustomers(search = ''): {query: CustomerPages; customers: Cus
 }
 
 export function useCustomer(id: string | undefined): UseQueryResult<Customer | null> {
-  const listed = useCustomers().customers.find(customer => customer.id === id);
+  const listed = useCustomerSearch().customers.find(customer => customer.id === id);
   return useQuery({
-    queryKey: [...CUSTOMERS_KEY, 'one', id],
+    queryKey: [...CUSTOMER_QUERIES, 'one', id],
     queryFn: () => api.get<Customer>(`/customers/${id}`),
     enabled: id !== undefined && !listed,
     select: (fetched: Customer | null) => listed ?? fetched,
@@ -42,7 +42,7 @@ export function useCustomer(id: string | undefined): UseQueryResult<Customer | n
 }
 
 export function refreshCustomers(): void {
-  void queryClient.invalidateQueries({queryKey: CUSTOMERS_KEY});
+  void queryClient.invalidateQueries({queryKey: CUSTOMER_QUERIES});
   // A draft shows its customer's present name.
   void queryClient.invalidateQueries({queryKey: ['invoices']});
 }

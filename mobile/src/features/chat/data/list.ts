@@ -68,7 +68,7 @@ export function useConversations(): ConversationList {
   };
 }
 
-export function useUnreadCount(): number {
+export function useUnreadTotal(): number {
   const {data} = useQuery({
     ...listQuery,
     select: list => list.items.reduce((sum, item) => sum + item.unreadCount, 0),

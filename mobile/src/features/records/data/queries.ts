@@ -1,5 +1,6 @@
 import type {RecordEntry, RecordFilter, RecordTotals} from '@amps/core';
 import {api, mapPages, queryClient, usePagedQuery, type Pages} from '@api';
+import {currentLanguage} from '@i18n';
 import {files} from '@services/files';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {today} from '@utils/dates';
@@ -64,9 +65,13 @@ export function showStored(clientId: string, entry: RecordEntry | null): void {
 }
 
 export async function exportRecords(filter: RecordFilter): Promise<void> {
-  const bytes = await api.get<ArrayBuffer>('/records.csv', filter, {
-    responseType: 'arraybuffer',
-    timeout: 120_000,
-  });
+  const bytes = await api.get<ArrayBuffer>(
+    '/records.csv',
+    {...filter, lang: currentLanguage()},
+    {
+      responseType: 'arraybuffer',
+      timeout: 120_000,
+    },
+  );
   await files.share({name: `records-${today()}.csv`, mimeType: 'text/csv', bytes});
 }

@@ -1,13 +1,7 @@
-import {RECORD_CATEGORIES} from '@amps/core';
-import {useTranslation} from 'react-i18next';
+import {recordCategoryName} from '@amps/core';
+import {useLanguage} from '@i18n';
 
-const KNOWN = [...RECORD_CATEGORIES.income, ...RECORD_CATEGORIES.expense];
-
-/** Our own categories are translated. Any other is shown as it was written. */
 export function useCategoryName(): (category: string) => string {
-  const {t} = useTranslation('records');
-  return category => {
-    const known = KNOWN.find(key => key === category.toLowerCase());
-    return known ? t(`categories.${known}`) : category;
-  };
+  const language = useLanguage();
+  return category => recordCategoryName(category, language);
 }

@@ -1,4 +1,4 @@
-import {Button, IconDisc, Text} from '@components/ui';
+import {Button, Card, IconDisc, Text} from '@components/ui';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,7 +18,7 @@ function Prompts({disabled, onAsk}: Asker): ReactElement[] {
       key={prompt}
       variant="secondary"
       size="pill"
-      className="max-w-full"
+      className="max-w-80"
       label={t(`prompts.${prompt}`)}
       disabled={disabled}
       onPress={() => onAsk(t(`prompts.${prompt}`))}
@@ -32,15 +32,17 @@ export function Introduction(asker: Asker): ReactElement {
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
       <View className="gap-4 px-5 pb-5 pt-2">
-        <View className="flex-row gap-3 rounded-card border border-line bg-card p-4">
-          <IconDisc icon={Sparkles} tone="accent" />
-          <View className="flex-1 gap-1">
-            <Text variant="heading">{t('introTitle')}</Text>
-            <Text variant="label" weight="regular" tone="muted">
-              {t('intro')}
+        <Card className="gap-2">
+          <View className="flex-row items-center gap-3">
+            <IconDisc icon={Sparkles} tone="accent" size={40} />
+            <Text variant="heading" className="flex-1">
+              {t('introTitle')}
             </Text>
           </View>
-        </View>
+          <Text variant="label" weight="regular" tone="muted">
+            {t('intro')}
+          </Text>
+        </Card>
         <View className="flex-row flex-wrap gap-2">
           <Prompts {...asker} />
         </View>

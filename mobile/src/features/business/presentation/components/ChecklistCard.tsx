@@ -25,12 +25,14 @@ export function ChecklistCard({business}: {business: Business}): ReactElement {
               tone={done ? 'success' : 'warning'}
               size={20}
             />
-            <Text variant="label" weight="regular" className="flex-1">
-              {t(field === 'registrationStatus' ? 'statuses.registered' : `fields.${field}`)}
-            </Text>
-            <Text variant="label" tone={done ? 'muted' : 'warning'}>
-              {t(done ? 'checklist.done' : 'checklist.missing')}
-            </Text>
+            <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
+              <Text variant="label" weight="regular" className="shrink">
+                {t(field === 'registrationStatus' ? 'statuses.registered' : `fields.${field}`)}
+              </Text>
+              <Text variant="label" tone={done ? 'muted' : 'warning'}>
+                {t(done ? 'checklist.done' : 'checklist.missing')}
+              </Text>
+            </View>
           </View>
         ))}
       </Section>

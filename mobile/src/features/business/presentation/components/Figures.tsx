@@ -1,5 +1,5 @@
 import type {Dashboard} from '@amps/core';
-import {Hero, Money, Notice, Text, Tile, useMoneyText} from '@components/ui';
+import {Hero, LargeMoney, Notice, Text, Tile, useMoneyText} from '@components/ui';
 import {useAppNavigation} from '@navigation/routes';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -15,11 +15,11 @@ export function Figures({dashboard}: {dashboard: Dashboard}): ReactElement {
   return (
     <View className="gap-3">
       <Hero label={t('dashboard.outstanding')}>
-        <Money
+        <LargeMoney
           testID="outstanding"
           minor={outstanding.totalMinor}
           currency={currency}
-          variant="display"
+
           tone="on-hero"
         />
         <Text variant="label" weight="regular" tone="on-hero-muted">

@@ -26,6 +26,11 @@ export function PersonPicker({visible, title, onPick, onClose}: PersonPickerProp
   return (
     <Sheet visible={visible} title={title} onClose={onClose}>
       <SearchBar label={t('people.search')} value={search} onChange={setSearch} />
+      {q === '' && (
+        <Text variant="label" weight="regular" tone="muted" className="pb-2">
+          {t('people.hint')}
+        </Text>
+      )}
       {q !== '' && (
         <QueryView query={query}>
           {({items}) => (

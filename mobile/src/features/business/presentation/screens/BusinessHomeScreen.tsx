@@ -20,7 +20,7 @@ import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BUSINESS_KEY, useDashboard} from '../../data/business';
-import {useCustomers} from '../../data/customers';
+import {useCustomerSearch} from '../../data/customers';
 import {Figures} from '../components/Figures';
 import {WithBusiness} from '../components/WithBusiness';
 
@@ -34,7 +34,7 @@ function Home({business}: {business: Business}): ReactElement {
   const navigation = useAppNavigation();
   const dashboard = useDashboard();
   // Loaded here so that an invoice can be written for them later, offline.
-  useCustomers();
+  useCustomerSearch();
   const missing = formalizationChecklist(business).steps.filter(step => !step.done).length;
   const places: {icon: IconType; title: string; subtitle?: string; onPress: () => void}[] = [
     {icon: FileText, title: t('places.invoices'), onPress: () => navigation.navigate('Invoices')},

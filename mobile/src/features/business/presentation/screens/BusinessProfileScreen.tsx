@@ -9,7 +9,7 @@ import {
 import {api} from '@api';
 import {FormSelect, FormText, useLeaveGuard} from '@components/form';
 import {Button, DetailRow, ErrorNotice, IconDisc, ListRow, Screen, toast} from '@components/ui';
-import {discardPhoto, PhotoField, uploadPhoto, type LocalPhoto} from '@features/media';
+import {PhotoField, uploadPhoto, type LocalPhoto} from '@features/media';
 import {useAppNavigation} from '@navigation/routes';
 import {useOnline} from '@services/connectivity';
 import {useMutation} from '@tanstack/react-query';
@@ -54,7 +54,6 @@ function Profile({business}: {business: Business}): ReactElement {
       return api.put<Business>('/business', request);
     },
     onSuccess: saved => {
-      if (logo) void discardPhoto(logo);
       cacheBusiness(saved);
       toast(t('saved'));
       leave(() => navigation.goBack());

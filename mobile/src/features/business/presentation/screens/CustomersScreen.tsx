@@ -7,12 +7,12 @@ import Users from 'lucide-react-native/icons/users';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useCustomers} from '../../data/customers';
+import {useCustomerSearch} from '../../data/customers';
 
 export function CustomersScreen({navigation}: ScreenProps<'Customers'>): ReactElement {
   const {t} = useTranslation('business');
   const [search, setSearch] = useState('');
-  const {query, customers} = useCustomers(search);
+  const {query, customers} = useCustomerSearch(search);
   const add = (): void => navigation.navigate('CustomerEditor');
   return (
     <Screen

@@ -28,7 +28,12 @@ export function CallStage({live}: {live: LiveCall}): ReactElement {
           <Avatar name={call.peer.displayName} photoUrl={call.peer.photoUrl} size={96} />
         )}
         {call && (
-          <Text variant="title" tone="on-hero" numberOfLines={2} className="text-center">
+          <Text
+            variant="title"
+            tone="on-hero"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+            className="text-center">
             {call.peer.displayName}
           </Text>
         )}

@@ -1,5 +1,13 @@
 import type {Message, PaymentCard, TransactionStatus} from '@amps/core';
-import {Button, IconDisc, Money, StatusPill, Text, type StatusTone} from '@components/ui';
+import {
+  Button,
+  IconDisc,
+  LargeMoney,
+  Money,
+  StatusPill,
+  Text,
+  type StatusTone,
+} from '@components/ui';
 import {useAppNavigation} from '@navigation/routes';
 import {useOnline} from '@services/connectivity';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
@@ -63,13 +71,11 @@ export function PaymentCardView({
             />
             <View className="flex-1">
               <Text variant="caption">{paymentTitle(payment, mine)}</Text>
-              <Money
+              <LargeMoney
                 minor={amountMinor}
                 currency={currency}
                 direction={mine ? 'out' : 'in'}
-                variant="heading"
-                weight="bold"
-                role="none"
+                size={24}
               />
             </View>
           </View>

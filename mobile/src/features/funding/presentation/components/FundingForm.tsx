@@ -3,6 +3,7 @@ import {problemText} from '@api';
 import {Button, ErrorNotice, ListRow, Notice, QueryView, Screen} from '@components/ui';
 import {
   AmountEntry,
+  AmountKeys,
   CurrencyChips,
   PaymentSheet,
   useWallet,
@@ -56,7 +57,9 @@ export function FundingForm(props: FundingFormProps): ReactElement {
   const [choosing, setChoosing] = useState(false);
   const [tried, setTried] = useState(false);
   const [review, setReview] = useState<Review | null>(null);
-  const destination = chosen ?? choices[0]?.destination ?? null;
+  // Any sign-in can save an account by topping up from it, so money never goes to one unasked.
+  const usual = choices.find(choice => !withdrawing || choice.source !== 'saved');
+  const destination = chosen ?? usual?.destination ?? null;
 
   const nameCheck = useMutation({
     mutationFn: (terms: {destination: Destination; currency: string; amountMinor: number}) =>
@@ -85,12 +88,19 @@ export function FundingForm(props: FundingFormProps): ReactElement {
       title={t(`${action}.title`)}
       footer={
         rail.data?.enabled && (
-          <Button
-            label={online ? tc('continue') : tc('needsConnection')}
-            disabled={!online || amount.minor === 0}
-            loading={nameCheck.isPending}
-            onPress={proceed}
-          />
+          <>
+            {nameCheck.data?.status === 'not_found' && (
+              <Notice tone="danger" message={t('holder.notFound')} />
+            )}
+            <ErrorNotice error={nameCheck.error} />
+            <AmountKeys entry={amount} />
+            <Button
+              label={online ? tc('continue') : tc('needsConnection')}
+              disabled={!online || amount.minor === 0}
+              loading={nameCheck.isPending}
+              onPress={proceed}
+            />
+          </>
         )
       }>
       <CurrencyChips currencies={currencies} value={currency} onChange={onCurrency} />
@@ -98,6 +108,7 @@ export function FundingForm(props: FundingFormProps): ReactElement {
         {({enabled}) =>
           enabled ? (
             <>
+              <AmountEntry entry={amount} hint={spending?.hint} error={amountError} />
               <ListRow
                 testID="funding-account"
                 title={destination ? destinationText(destination) : t('chooseAccount')}
@@ -106,11 +117,6 @@ export function FundingForm(props: FundingFormProps): ReactElement {
                 chevron
                 onPress={() => setChoosing(true)}
               />
-              {nameCheck.data?.status === 'not_found' && (
-                <Notice tone="danger" message={t('holder.notFound')} />
-              )}
-              <ErrorNotice error={nameCheck.error} />
-              <AmountEntry entry={amount} hint={spending?.hint} error={amountError} />
             </>
           ) : (
             <Notice tone="warning" message={problemText({code: 'no_provider', currency})} />

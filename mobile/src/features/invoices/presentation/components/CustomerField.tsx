@@ -1,7 +1,7 @@
 import {foldText, phoneToText, type Customer} from '@amps/core';
 import {TextField} from '@components/form';
 import {Avatar, Card, ListRow} from '@components/ui';
-import {useCustomers} from '@features/business';
+import {useCustomerSearch} from '@features/business';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -25,7 +25,7 @@ export function CustomerField({
   const {t} = useTranslation('invoices');
   const {field: name, fieldState} = useController({control, name: 'customerName'});
   const {field: id} = useController({control, name: 'customerId'});
-  const {customers} = useCustomers(name.value);
+  const {customers} = useCustomerSearch(name.value);
   const namesakes = namesakesOf(name.value, customers);
   const settled = fixed || id.value !== '' || namesakes.length === 1;
   const isNew = !settled && name.value.trim() !== '' && namesakes.length === 0;

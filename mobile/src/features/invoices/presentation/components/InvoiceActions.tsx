@@ -53,6 +53,8 @@ export function InvoiceActions({
       title: t(`actions.${kind}Ask`),
       message,
       confirmLabel: t(`actions.${kind}`),
+      // In French, “void” and “cancel” are one word.
+      cancelLabel: kind === 'void' ? t('actions.keep') : undefined,
       destructive: kind === 'void',
     };
     if (await confirm(question))

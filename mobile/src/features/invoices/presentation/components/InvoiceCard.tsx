@@ -1,5 +1,5 @@
 import {invoiceRefusal} from '@amps/core';
-import {Button, Money, Skeleton, Text} from '@components/ui';
+import {Button, LargeMoney, Skeleton, Text} from '@components/ui';
 import type {ChatCardProps} from '@features/chat';
 import {useAppNavigation} from '@navigation/routes';
 import {formatDate} from '@utils/dates';
@@ -23,7 +23,7 @@ export function InvoiceCard({message, mine}: ChatCardProps): ReactElement {
       {isLoading && <Skeleton width={140} height={80} />}
       {bill && (
         <>
-          <Money minor={bill.totalMinor} currency={bill.currency} variant="title" />
+          <LargeMoney minor={bill.totalMinor} currency={bill.currency} size={24} />
           <Text variant="label" weight="regular">
             {bill.seller.name}
           </Text>

@@ -13,7 +13,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-const PILL = {variant: 'secondary', size: 'pill', className: 'grow basis-[45%]'} as const;
+const PILL = {variant: 'secondary', size: 'pill', className: 'min-w-[45%] grow'} as const;
 
 export function PaymentLink({invoice, url}: {invoice: Invoice; url: string}): ReactElement {
   const {t} = useTranslation('invoices');

@@ -1,5 +1,5 @@
 import {Button, ErrorNotice, toast} from '@components/ui';
-import {PersonPicker, useCustomers} from '@features/business';
+import {PersonPicker, useCustomerSearch} from '@features/business';
 import {useOnline} from '@services/connectivity';
 import {newId} from '@services/ids';
 import {useMutation} from '@tanstack/react-query';
@@ -14,7 +14,7 @@ export function SendButtons({shown}: {shown: ShownInvoice}): ReactElement {
   const {t} = useTranslation('invoices');
   const online = useOnline();
   const {invoice, unsent} = shown;
-  const {customers} = useCustomers();
+  const {customers} = useCustomerSearch();
   const linkedUserId =
     invoice.customerUserId ?? customers.find(({id}) => id === invoice.customerId)?.userId;
   const [picking, setPicking] = useState(false);

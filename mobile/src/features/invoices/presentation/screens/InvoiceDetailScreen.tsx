@@ -1,5 +1,5 @@
 import {invoiceRefusal, type Business} from '@amps/core';
-import {Hero, IconButton, Money, Notice, Screen, Text} from '@components/ui';
+import {Hero, IconButton, LargeMoney, Notice, Screen, Text} from '@components/ui';
 import {useAppNavigation, type ScreenProps} from '@navigation/routes';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactElement} from 'react';
@@ -43,11 +43,11 @@ function Detail({shown, business}: {shown: ShownInvoice; business: Business}): R
       }
       footer={sendable && <SendButtons shown={shown} />}>
       <Hero label={t('total')}>
-        <Money
+        <LargeMoney
           testID="invoice-amount"
           minor={invoice.totalMinor}
           currency={invoice.currency}
-          variant="display"
+
           tone="on-hero"
         />
         <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -1,7 +1,7 @@
 import {invoiceFieldsSchema, invoiceTotals, MAX_AMOUNT_MINOR, type Business} from '@amps/core';
 import {FormDate, FormText, useLeaveGuard} from '@components/form';
 import {Button, DetailRow, ErrorNotice, Screen} from '@components/ui';
-import {useCustomers, WithBusiness} from '@features/business';
+import {useCustomerSearch, WithBusiness} from '@features/business';
 import {useAppNavigation, type ScreenProps} from '@navigation/routes';
 import {newId} from '@services/ids';
 import {useMutation} from '@tanstack/react-query';
@@ -53,7 +53,7 @@ function Editor({business: {currency}, start, shown}: EditorProps): ReactElement
   const [original] = useState(shown);
   const [ids] = useState(() => ({invoice: newId(), edit: newId()}));
   const form = useInvoiceForm(currency, start);
-  const {customers} = useCustomers(form.watch('customerName'));
+  const {customers} = useCustomerSearch(form.watch('customerName'));
   const leave = useLeaveGuard(form.formState.isDirty);
   const status = original?.invoice.status ?? 'draft';
 

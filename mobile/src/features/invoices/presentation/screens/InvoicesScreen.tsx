@@ -1,6 +1,6 @@
 import type {Business, InvoiceQuery} from '@amps/core';
 import {Chips} from '@components/filters';
-import {Button, EmptyState, ListRow, Money, QueryList, Screen, Text} from '@components/ui';
+import {Avatar, Button, EmptyState, LedgerRow, Money, QueryList, Screen} from '@components/ui';
 import {WithBusiness} from '@features/business';
 import {useAppNavigation, type ScreenProps} from '@navigation/routes';
 import {formatDate} from '@utils/dates';
@@ -69,20 +69,14 @@ function Row({shown}: {shown: ShownInvoice}): ReactElement {
   const {clientId, customer, number, dueDate, paidDate, totalMinor, currency} = shown.invoice;
   const when = t(paidDate ? 'paidOn' : 'dueOn', {date: formatDate(paidDate ?? dueDate)});
   return (
-    <ListRow
+    <LedgerRow
       testID="invoice-row"
       title={customer.name}
-      subtitle={
-        <Text variant="label" weight="regular" tone="muted">
-          {number ? `${number}\n${when}` : when}
-        </Text>
-      }
-      trailing={
-        <>
-          <Money minor={totalMinor} currency={currency} />
-          <InvoiceStatusPill shown={shown} />
-        </>
-      }
+      titleIsName
+      leading={<Avatar name={customer.name} size={40} />}
+      amount={<Money minor={totalMinor} currency={currency} />}
+      detail={number ? `${number}\n${when}` : when}
+      status={<InvoiceStatusPill shown={shown} />}
       onPress={() => navigation.navigate('InvoiceDetail', {invoiceId: clientId})}
     />
   );

@@ -1,5 +1,14 @@
 import {invoiceRefusal, type Bill} from '@amps/core';
-import {Button, Hero, Money, Notice, QueryView, Screen, Text, useMoneyText} from '@components/ui';
+import {
+  Button,
+  Hero,
+  LargeMoney,
+  Notice,
+  QueryView,
+  Screen,
+  Text,
+  useMoneyText,
+} from '@components/ui';
 import {PaymentSheet, useSpendingCheck, type PaymentOrder} from '@features/payments';
 import {useAppNavigation, type ScreenProps} from '@navigation/routes';
 import {useOnline} from '@services/connectivity';
@@ -73,7 +82,7 @@ function Payment({bill}: {bill: Bill}): ReactElement {
   return (
     <Screen title={bill.number ?? t('one')} onRefresh={refreshInvoices} footer={footer}>
       <Hero label={t('total')}>
-        <Money minor={bill.totalMinor} currency={bill.currency} variant="display" tone="on-hero" />
+        <LargeMoney minor={bill.totalMinor} currency={bill.currency} tone="on-hero" />
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text tone="on-hero-muted" className="shrink">
             {bill.seller.name}

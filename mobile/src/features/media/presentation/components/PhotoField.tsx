@@ -2,10 +2,10 @@ import {Field, type FieldProps} from '@components/form/Field';
 import {Button, Icon, IconButton} from '@components/ui';
 import Camera from 'lucide-react-native/icons/camera';
 import Trash from 'lucide-react-native/icons/trash';
-import type {ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {LocalPhoto} from '../../data/photos';
+import {abandonPhoto, type LocalPhoto} from '../../data/photos';
 import {usePhotoPicker} from '../hooks/usePhotoPicker';
 import type {PhotoSource} from '../hooks/usePhotoUri';
 import {Photo} from './Photo';
@@ -16,7 +16,7 @@ interface PhotoFieldProps extends FieldProps {
   shape?: 'round' | 'square';
 }
 
-/** Picks a photo for a form. The form uploads it when it saves. */
+/** Picks a photo for a form. The form uploads or queues it; the field deletes the copy after. */
 export function PhotoField({
   value,
   onChange,
@@ -26,10 +26,18 @@ export function PhotoField({
   const {t} = useTranslation('media');
   const {pick, sheet} = usePhotoPicker();
   const frame = `h-16 w-16 ${shape === 'round' ? 'rounded-full' : 'rounded-control'}`;
-  const choose = async (): Promise<void> => {
+  const [picked, setPicked] = useState<LocalPhoto | null>(null);
+  useEffect(() => () => void (picked && abandonPhoto(picked).catch(console.warn)), [picked]);
+
+  function change(photo: LocalPhoto | null): void {
+    setPicked(photo);
+    onChange(photo);
+  }
+
+  async function choose(): Promise<void> {
     const [photo] = await pick();
-    if (photo) onChange(photo);
-  };
+    if (photo) change(photo);
+  }
 
   return (
     <Field {...field}>
@@ -53,12 +61,7 @@ export function PhotoField({
           onPress={() => void choose()}
         />
         {value && (
-          <IconButton
-            icon={Trash}
-            tone="danger"
-            label={t('remove')}
-            onPress={() => onChange(null)}
-          />
+          <IconButton icon={Trash} tone="danger" label={t('remove')} onPress={() => change(null)} />
         )}
       </View>
       {sheet}

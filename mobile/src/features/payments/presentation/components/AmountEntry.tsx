@@ -1,17 +1,17 @@
 import {currencyOf, decimalMarkOf} from '@amps/core';
 import {Chips} from '@components/filters';
 import {readAmount} from '@components/form';
-import {IconButton, Text, toast} from '@components/ui';
+import {IconButton, LargeFigure, Text, toast} from '@components/ui';
 import {clipboard} from '@services/clipboard';
+import {useKeyboardOpen} from '@utils/useKeyboardOpen';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {typedFigure, withSymbol} from '../../domain/keypad';
 import type {AmountEntryState} from '../hooks/useAmountEntry';
 import {HiddenInput} from './HiddenInput';
 import {Keypad} from './Keypad';
-import {LargeFigure} from './LargeFigure';
 
 const UNREADABLE_SHOWN = 24;
 
@@ -19,21 +19,15 @@ interface AmountEntryProps {
   entry: AmountEntryState;
   hint?: string;
   error?: string;
-  /** Shown between the figure and the keys. */
-  children?: ReactNode;
 }
 
-export function AmountEntry({entry, hint, error, children}: AmountEntryProps): ReactElement {
+export function AmountEntry({entry, hint, error}: AmountEntryProps): ReactElement {
   const {t} = useTranslation('payments');
-  const {text, currency, locale, press, replace} = entry;
+  const {text, currency, replace} = entry;
   const isZero = /^[0.,\s]*$/.test(text);
   const reading = isZero ? null : readAmount(text, currency);
   const problem = reading && !reading.ok ? reading.message : error;
   const figure = typedFigure(text, entry);
-  const corner =
-    currencyOf(currency).exponent === 0
-      ? {label: '00', onPress: () => press('00')}
-      : {label: t('keys.decimal'), face: decimalMarkOf(locale), onPress: () => press('decimal')};
 
   async function paste(): Promise<void> {
     const pasted = await clipboard.paste().catch(() => '');
@@ -42,54 +36,60 @@ export function AmountEntry({entry, hint, error, children}: AmountEntryProps): R
   }
 
   return (
-    <View className="grow gap-3">
-      <View className="grow justify-center gap-1">
-        <View className="flex-row items-center pl-11">
-          <View className="min-h-14 flex-1 justify-center">
-            <View aria-hidden testID="amount-figure">
-              <LargeFigure
-                centred
-                tone={problem ? 'danger' : isZero ? 'muted' : 'ink'}
-                text={
-                  isZero || entry.minor > 0
-                    ? withSymbol(figure, entry)
-                    : figure.slice(0, UNREADABLE_SHOWN)
-                }
-              />
-            </View>
-            <HiddenInput
-              aria-label={t('amount.label')}
-              aria-invalid={Boolean(problem)}
-              value={text}
-              onChangeText={replace}
-              selectTextOnFocus
+    <View className="grow justify-center gap-1">
+      <View className="flex-row items-center pl-11">
+        <View className="min-h-14 flex-1 justify-center">
+          <View aria-hidden testID="amount-figure">
+            <LargeFigure
+              centred
+              tone={problem ? 'danger' : isZero ? 'muted' : 'ink'}
+              text={
+                isZero || entry.minor > 0
+                  ? withSymbol(figure, entry)
+                  : figure.slice(0, UNREADABLE_SHOWN)
+              }
             />
           </View>
-          <IconButton
-            icon={ClipboardPaste}
-            tone="muted"
-            label={t('amount.paste')}
-            onPress={paste}
+          <HiddenInput
+            aria-label={t('amount.label')}
+            aria-invalid={Boolean(problem)}
+            value={text}
+            onChangeText={replace}
+            selectTextOnFocus
           />
         </View>
-        <Text
-          role={problem ? 'alert' : undefined}
-          variant="label"
-          weight="regular"
-          tone={problem ? 'danger' : 'muted'}
-          className="text-center">
-          {problem ?? hint}
-        </Text>
+        <IconButton icon={ClipboardPaste} tone="muted" label={t('amount.paste')} onPress={paste} />
       </View>
-      {children}
-      <Keypad
-        testID="amount-pad"
-        corner={corner}
-        onDigit={press}
-        onErase={() => press('erase')}
-        onClear={() => replace('')}
-      />
+      <Text
+        role={problem ? 'alert' : undefined}
+        variant="label"
+        weight="regular"
+        tone={problem ? 'danger' : 'muted'}
+        className="text-center">
+        {problem ?? hint}
+      </Text>
     </View>
+  );
+}
+
+/** Belongs in the screen's footer, where no text size can push a key out of reach. */
+export function AmountKeys({entry}: {entry: AmountEntryState}): ReactElement | null {
+  const {t} = useTranslation('payments');
+  const {currency, locale, press, replace} = entry;
+  // The phone's keyboard, opened for a note, takes their place.
+  if (useKeyboardOpen()) return null;
+  const corner =
+    currencyOf(currency).exponent === 0
+      ? {label: '00', onPress: () => press('00')}
+      : {label: t('keys.decimal'), face: decimalMarkOf(locale), onPress: () => press('decimal')};
+  return (
+    <Keypad
+      testID="amount-pad"
+      corner={corner}
+      onDigit={press}
+      onErase={() => press('erase')}
+      onClear={() => replace('')}
+    />
   );
 }
 

@@ -1,15 +1,15 @@
 import type {LabelledValue} from '@amps/core';
-import {Avatar, DetailRow, IconDisc, Notice, Text, useMoneyText} from '@components/ui';
+import {Avatar, DetailRow, IconDisc, LargeFigure, Notice, Text, useMoneyText} from '@components/ui';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useBalanceText} from '../../data/balanceVisibility';
 import {useOpenPayments} from '../../data/intents';
 import {useWallet} from '../../data/wallet';
 import type {PaymentOrder} from '../../domain/order';
 import {isOutcome} from '../../domain/progress';
-import {LargeFigure} from './LargeFigure';
 
 export interface ReviewDetails {
   party?: {name: string; detail?: string; photoUrl?: string | null};
@@ -33,6 +33,7 @@ function StripRow({label, value}: LabelledValue): ReactElement {
 function SummaryStrip({order}: {order: PaymentOrder}): ReactElement {
   const {t} = useTranslation('payments');
   const moneyText = useMoneyText();
+  const balanceText = useBalanceText();
   const {action, amountMinor, currency} = order;
   const balances = useWallet().data?.balances;
   const available = balances?.find(balance => balance.currency === currency)?.availableMinor ?? 0;
@@ -51,7 +52,7 @@ function SummaryStrip({order}: {order: PaymentOrder}): ReactElement {
       {balances && (
         <StripRow
           label={t('review.balanceAfter')}
-          value={after < 0 ? t('review.notEnough') : moneyText(after, currency)}
+          value={after < 0 ? t('review.notEnough') : balanceText(after, currency)}
         />
       )}
     </View>

@@ -1,6 +1,7 @@
 import {problemText} from '@api';
 import {useMoneyText} from '@components/ui';
 import {useTranslation} from 'react-i18next';
+import {useBalanceText} from '../../data/balanceVisibility';
 import {useWallet} from '../../data/wallet';
 import {spendingRefusal, type Counter} from '../../domain/spending';
 
@@ -14,13 +15,14 @@ export function useSpendingCheck(
 ): {hint?: string; error?: string} {
   const {t} = useTranslation('payments');
   const moneyText = useMoneyText();
+  const balanceText = useBalanceText();
   const wallet = useWallet().data;
   if (!wallet) return {};
 
   const balance = wallet.balances.find(candidate => candidate.currency === currency);
   const {left} = wallet[counter];
   const hint = [
-    t('amount.available', {amount: moneyText(balance?.availableMinor ?? 0, currency)}),
+    t('amount.available', {amount: balanceText(balance?.availableMinor ?? 0, currency)}),
     balance && t('amount.limit', {amount: moneyText(balance.limitMinor, currency)}),
     left <= FEW_LEFT && t('amount.left', {count: left}),
   ];

@@ -17,7 +17,7 @@ import {
   useZodForm,
 } from '@components/form';
 import {Button, confirm, IconButton, Notice, Screen} from '@components/ui';
-import {discardPhoto, PhotoField, type LocalPhoto} from '@features/media';
+import {PhotoField, type LocalPhoto} from '@features/media';
 import {useAppNavigation} from '@navigation/routes';
 import {newId} from '@services/ids';
 import {useMutation} from '@tanstack/react-query';
@@ -111,11 +111,6 @@ export function RecordForm({
     form.setValue('category', '');
   }
 
-  function changeReceipt(next: LocalPhoto | null): void {
-    if (receipt && receipt !== 'unchanged') void discardPhoto(receipt);
-    setReceipt(next);
-  }
-
   const categories = new Set<string>(RECORD_CATEGORIES[kind]);
   if (before?.kind === kind) categories.add(before.category);
   const receiptBefore =
@@ -172,7 +167,7 @@ export function RecordForm({
         label={t('receipt')}
         shape="square"
         value={receipt === 'unchanged' ? receiptBefore : receipt}
-        onChange={changeReceipt}
+        onChange={setReceipt}
       />
     </Screen>
   );

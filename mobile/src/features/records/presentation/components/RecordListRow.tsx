@@ -1,4 +1,4 @@
-import {IconDisc, ListRow, Money, StatusPill} from '@components/ui';
+import {IconDisc, LedgerRow, Money, StatusPill} from '@components/ui';
 import {formatDate} from '@utils/dates';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -23,28 +23,19 @@ export function RecordListRow({row, onPress}: {row: RecordRow; onPress: () => vo
   const {kind, category, amountMinor, currency, date, note} = row.content;
   const income = kind === 'income';
   return (
-    <ListRow
+    <LedgerRow
       testID="record"
       title={categoryName(category)}
-      subtitle={[formatDate(date), note].filter(Boolean).join(' · ')}
+      detail={[formatDate(date), note].filter(Boolean).join(' · ')}
       leading={
         <IconDisc
           icon={income ? ArrowDownLeft : ArrowUpRight}
           tone={income ? 'success' : 'danger'}
-          size={36}
+          size={40}
         />
       }
-      trailing={
-        <>
-          <Money
-            minor={amountMinor}
-            currency={currency}
-            direction={income ? 'in' : 'out'}
-            variant="label"
-          />
-          <Status row={row} />
-        </>
-      }
+      amount={<Money minor={amountMinor} currency={currency} direction={income ? 'in' : 'out'} />}
+      status={<Status row={row} />}
       onPress={onPress}
     />
   );

@@ -1,5 +1,5 @@
 import type {RecordTotals} from '@amps/core';
-import {Hero, Money, Text} from '@components/ui';
+import {Hero, LargeMoney, Money, Text} from '@components/ui';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -13,11 +13,11 @@ export function TotalsHero({totals, unsent}: {totals: RecordTotals; unsent: numb
   ];
   return (
     <Hero label={t('totals.net')}>
-      <Money
+      <LargeMoney
         testID="records-net"
         minor={profitMinor}
         currency={currency}
-        variant="title"
+
         tone="on-hero"
       />
       <View className="mt-2 flex-row flex-wrap gap-x-6 gap-y-2">

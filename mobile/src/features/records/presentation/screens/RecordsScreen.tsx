@@ -31,7 +31,7 @@ import {
   type QueuedChange,
   type RecordRow,
 } from '../../domain/changes';
-import {FilterSheet} from '../components/FilterSheet';
+import {RecordFilters} from '../components/RecordFilters';
 import {RecordListRow} from '../components/RecordListRow';
 import {TotalsHero} from '../components/TotalsHero';
 import {UnsentChange} from '../components/UnsentChange';
@@ -133,7 +133,7 @@ export function RecordsScreen({navigation}: ScreenProps<'Records'>): ReactElemen
           )
         }
       />
-      <FilterSheet
+      <RecordFilters
         visible={filtering}
         filter={filter}
         used={usedCategories}

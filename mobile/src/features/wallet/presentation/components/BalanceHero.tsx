@@ -1,6 +1,6 @@
 import type {Wallet, WalletBalance} from '@amps/core';
-import {Hero, IconButton, Text, useMoneyText} from '@components/ui';
-import {LargeFigure} from '@features/payments';
+import {Hero, IconButton, LargeFigure, Text} from '@components/ui';
+import {useBalanceText, useBalanceVisibility} from '@features/payments';
 import {formatAge} from '@utils/dates';
 import {useNow} from '@utils/useNow';
 import Eye from 'lucide-react-native/icons/eye';
@@ -8,9 +8,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useBalanceVisibility} from '../../data/balanceVisibility';
-
-const MASK = '••••••';
 
 function Age({updatedAt}: {updatedAt: number}): ReactElement {
   const {t} = useTranslation('wallet');
@@ -24,11 +21,10 @@ function Age({updatedAt}: {updatedAt: number}): ReactElement {
 
 function Balance({balance, isMain}: {balance: WalletBalance; isMain: boolean}): ReactElement {
   const {t} = useTranslation('wallet');
-  const moneyText = useMoneyText();
-  const {hidden} = useBalanceVisibility();
+  const balanceText = useBalanceText();
   const {currency, availableMinor, heldMinor} = balance;
   const testID = `balance-${currency}`;
-  const figure = hidden ? MASK : moneyText(availableMinor, currency);
+  const figure = balanceText(availableMinor, currency);
   return (
     <View className={isMain ? '' : 'mt-2 border-t border-on-hero/20 pt-3'}>
       {isMain ? (
@@ -43,9 +39,9 @@ function Balance({balance, isMain}: {balance: WalletBalance; isMain: boolean}): 
           </Text>
         </View>
       )}
-      {heldMinor > 0 && !hidden && (
+      {heldMinor > 0 && (
         <Text variant="caption" tone="on-hero-muted">
-          {t('balance.held', {amount: moneyText(heldMinor, currency)})}
+          {t('balance.held', {amount: balanceText(heldMinor, currency)})}
         </Text>
       )}
     </View>

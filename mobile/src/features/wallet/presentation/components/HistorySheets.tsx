@@ -21,7 +21,7 @@ function useCurrencies(): string[] {
 }
 
 /** The list behind the sheet follows each choice at once. */
-export function FilterSheet(
+export function HistoryFilters(
   props: SheetProps & {onChange: (filter: HistoryFilter) => void},
 ): ReactElement {
   const {filter, onChange, ...sheet} = props;

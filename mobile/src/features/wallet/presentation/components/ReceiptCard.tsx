@@ -6,8 +6,16 @@ import {
   type ReceiptInput,
   type Transaction,
 } from '@amps/core';
-import {Card, DetailRow, IconButton, IconDisc, Text, toast, useMoneyText} from '@components/ui';
-import {LargeFigure} from '@features/payments';
+import {
+  Card,
+  DetailRow,
+  IconButton,
+  IconDisc,
+  LargeFigure,
+  Text,
+  toast,
+  useMoneyText,
+} from '@components/ui';
 import {clipboard} from '@services/clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -41,7 +49,7 @@ function Reference({label, value}: {label: string; value: string}): ReactElement
     <View className="mb-1 mt-3 flex-row items-center rounded-control bg-sunken py-1 pl-3 pr-1">
       <View className="flex-1">
         <Text variant="caption">{label}</Text>
-        <Text testID="reference" weight="bold" selectable tabular className="tracking-wider">
+        <Text testID="reference" weight="bold" selectable>
           {value}
         </Text>
       </View>

@@ -10,6 +10,7 @@ import {TextField, useLeaveGuard} from '@components/form';
 import {Avatar, Button, ErrorNotice, Screen, useMoneyText} from '@components/ui';
 import {
   AmountEntry,
+  AmountKeys,
   CurrencyChips,
   PaymentSheet,
   useAmountEntry,
@@ -94,20 +95,23 @@ export function TransferForm(props: TransferFormProps): ReactElement {
       subtitle={personDetail(person)}
       leading={<Avatar name={person.displayName} photoUrl={person.photoUrl} size={40} />}
       footer={
-        funded.length === 0 && !order ? (
-          <Button
-            label={t('send.addMoney')}
-            disabled={!online}
-            onPress={() => navigation.navigate('AddMoney')}
-          />
-        ) : (
-          <Button
-            label={tc('continue')}
-            loading={isReady && recipient.isLoading}
-            disabled={!isReady || (!recipient.data && !recipient.isLoading)}
-            onPress={review}
-          />
-        )
+        <>
+          <AmountKeys entry={amount} />
+          {funded.length === 0 && !order ? (
+            <Button
+              label={t('send.addMoney')}
+              disabled={!online}
+              onPress={() => navigation.navigate('AddMoney')}
+            />
+          ) : (
+            <Button
+              label={tc('continue')}
+              loading={isReady && recipient.isLoading}
+              disabled={!isReady || (!recipient.data && !recipient.isLoading)}
+              onPress={review}
+            />
+          )}
+        </>
       }>
       {!recipient.data && <ErrorNotice error={recipient.error} onRetry={recipient.refetch} />}
       <CurrencyChips
@@ -115,17 +119,16 @@ export function TransferForm(props: TransferFormProps): ReactElement {
         value={currency}
         onChange={setCurrency}
       />
-      <AmountEntry entry={amount} {...spending}>
-        <TextField
-          label={t('send.note')}
-          placeholder={t('send.notePlaceholder')}
-          value={noteText}
-          onChange={setNoteText}
-          maxLength={NOTE_MAX_LENGTH}
-          enterKeyHint="done"
-          error={note.success ? undefined : t('send.badNote')}
-        />
-      </AmountEntry>
+      <AmountEntry entry={amount} {...spending} />
+      <TextField
+        label={t('send.note')}
+        placeholder={t('send.notePlaceholder')}
+        value={noteText}
+        onChange={setNoteText}
+        maxLength={NOTE_MAX_LENGTH}
+        enterKeyHint="done"
+        error={note.success ? undefined : t('send.badNote')}
+      />
       <PaymentSheet
         order={order}
         party={{name: person.displayName, detail: personDetail(person), photoUrl: person.photoUrl}}

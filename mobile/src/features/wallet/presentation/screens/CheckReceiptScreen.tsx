@@ -7,7 +7,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {checkReceipt} from '../../data/history';
-import {TransactionRow} from '../components/TransactionRow';
+import {PaymentRow} from '../components/PaymentRow';
 
 const VERDICT_TONES: Record<ReceiptCheck['verdict'], StatusTone> = {
   received: 'success',
@@ -27,7 +27,7 @@ function Verdict({verdict, transaction}: ReceiptCheck): ReactElement {
         title={t(`check.verdicts.${verdict}`)}
         message={t(`check.advice.${verdict}`)}
       />
-      {transaction && <TransactionRow transaction={transaction} withDate />}
+      {transaction && <PaymentRow transaction={transaction} withDate />}
     </>
   );
 }
@@ -66,12 +66,15 @@ export function CheckReceiptScreen(): ReactElement {
           onPress={submit}
         />
       }>
-      <Text variant="label" weight="regular" tone="muted">
-        {t('check.purpose')}
-      </Text>
+      {/* It gives way to the verdict, whose amount she must see without scrolling. */}
+      {!check.data && (
+        <Text variant="label" weight="regular" tone="muted">
+          {t('check.purpose')}
+        </Text>
+      )}
       <TextField
         label={t('check.reference')}
-        hint={t('check.hint')}
+        hint={check.data ? undefined : t('check.hint')}
         error={isUnreadable ? t('check.unreadable') : undefined}
         placeholder="XXXX-XXXX-XXXX"
         value={text}

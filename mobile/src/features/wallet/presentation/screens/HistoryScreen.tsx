@@ -12,7 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useHistory} from '../../data/history';
 import {HistoryList} from '../components/HistoryList';
-import {FilterSheet, StatementSheet} from '../components/HistorySheets';
+import {HistoryFilters, StatementSheet} from '../components/HistorySheets';
 
 export function HistoryScreen(): ReactElement {
   const {t} = useTranslation('wallet');
@@ -70,7 +70,7 @@ export function HistoryScreen(): ReactElement {
           )
         }
       />
-      <FilterSheet
+      <HistoryFilters
         visible={sheet === 'filter'}
         filter={filter}
         onChange={setFilter}

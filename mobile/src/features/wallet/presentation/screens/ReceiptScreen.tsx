@@ -1,6 +1,7 @@
 import {receiptText, type Transaction} from '@amps/core';
 import {errorText} from '@api';
 import {Button, Notice, QueryView, Screen, Text, toast} from '@components/ui';
+import {SupportContact} from '@features/support';
 import {useTransaction} from '@features/payments';
 import {useAppNavigation, type ScreenProps} from '@navigation/routes';
 import {useOnline} from '@services/connectivity';
@@ -24,6 +25,7 @@ function ReceiptBody({
   const input = useReceiptInput(transaction);
   const {action, direction, status} = transaction;
   const isRegrettable = action === 'transfer' && direction === 'out' && status === 'completed';
+  const mayNeedHelp = (action === 'topup' || action === 'withdrawal') && status !== 'completed';
   return (
     <>
       {!isLive && <Notice tone="neutral" message={t('receipt.saved')} />}
@@ -35,6 +37,7 @@ function ReceiptBody({
           {t('receipt.wrongPerson')}
         </Text>
       )}
+      {mayNeedHelp && <SupportContact />}
       <ReceiptQr {...input} />
     </>
   );

@@ -35,13 +35,13 @@ function WalletHeader(): ReactElement {
       <WalletActions />
       <SafetyNotice />
       <View className="-mb-3 -mr-2 -mt-1 flex-row items-center">
-        <View className="flex-1 flex-row flex-wrap items-center justify-between">
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4">
           <Text variant="heading">{t('history.title')}</Text>
           <Button
             variant="ghost"
             size="pill"
             label={t('check.title')}
-            className="max-w-full"
+            className="-ml-4"
             onPress={() => navigation.navigate('CheckReceipt')}
           />
         </View>

@@ -1,6 +1,6 @@
-import {Text, type TextTone} from '@components/ui';
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
+import {Text, type TextTone} from './Text';
 
 const FULL_SIZE = 36;
 
@@ -11,18 +11,26 @@ function widthOf(character: string): number {
   return /\d/.test(character) ? 0.66 : 0.78;
 }
 
-interface LargeFigureProps {
+export interface LargeFigureProps {
   text: string;
   tone?: TextTone;
+  /** Before the reader's own text size, which raises it no further than the full size. */
+  size?: number;
   centred?: boolean;
   testID?: string;
 }
 
 /** An amount that shrinks to stay on one line: a figure broken or cut short would mislead. */
-export function LargeFigure({text, centred, ...props}: LargeFigureProps): ReactElement {
+export function LargeFigure({
+  text,
+  size = FULL_SIZE,
+  centred,
+  ...props
+}: LargeFigureProps): ReactElement {
   const [room, setRoom] = useState<number>();
   const ems = Array.from(text, widthOf).reduce((sum, width) => sum + width, 0);
-  const fontSize = room ? Math.min(FULL_SIZE, Math.floor(room / ems)) : FULL_SIZE;
+  const wanted = Math.min(FULL_SIZE, size * Math.max(1, useWindowDimensions().fontScale));
+  const fontSize = room ? Math.min(wanted, Math.floor(room / ems)) : wanted;
   return (
     <View className="self-stretch" onLayout={event => setRoom(event.nativeEvent.layout.width)}>
       <Text
@@ -32,7 +40,7 @@ export function LargeFigure({text, centred, ...props}: LargeFigureProps): ReactE
         allowFontScaling={false}
         numberOfLines={1}
         className={centred ? 'text-center' : ''}
-        style={{fontSize, lineHeight: FULL_SIZE * 1.2}}>
+        style={{fontSize, lineHeight: wanted * 1.2}}>
         {text}
       </Text>
     </View>

@@ -21,7 +21,7 @@ async function createBusiness(request: BusinessRequest): Promise<Business> {
   }
 }
 
-export function CreateBusinessScreen({navigation}: ScreenProps<'CreateBusiness'>): ReactElement {
+export function NewBusinessScreen({navigation}: ScreenProps<'CreateBusiness'>): ReactElement {
   const {t} = useTranslation('business');
   const online = useOnline();
   const form = useBusinessForm(null);

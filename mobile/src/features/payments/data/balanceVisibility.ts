@@ -1,3 +1,4 @@
+import {useMoneyText} from '@components/ui';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
@@ -9,3 +10,11 @@ export const useBalanceVisibility = create<{hidden: boolean}>()(
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
+
+export const MASKED_AMOUNT = '••••••';
+
+/** Writes a balance, or a mask while she keeps her money hidden. */
+export function useBalanceText(): (minor: number, currency: string) => string {
+  const moneyText = useMoneyText();
+  return useBalanceVisibility().hidden ? () => MASKED_AMOUNT : moneyText;
+}

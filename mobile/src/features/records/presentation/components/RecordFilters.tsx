@@ -10,7 +10,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCategoryName} from '../useCategoryName';
 
-interface FilterSheetProps {
+interface RecordFiltersProps {
   visible: boolean;
   filter: RecordFilter;
   /** The categories in use, which may include some that the editor does not offer. */
@@ -19,13 +19,13 @@ interface FilterSheetProps {
   onClose: () => void;
 }
 
-export function FilterSheet({
+export function RecordFilters({
   visible,
   filter,
   used,
   onChange,
   onClose,
-}: FilterSheetProps): ReactElement {
+}: RecordFiltersProps): ReactElement {
   const {t} = useTranslation('records');
   const {t: tc} = useTranslation();
   const categoryName = useCategoryName();
