@@ -1,4 +1,4 @@
-// Installs Amps outside the checkout, from its tarball and from git, and sends money with each.
+// Starts Amps in each way that the README gives (tarball, git URL, checkout), and sends money.
 import assert from 'node:assert/strict';
 import {execFileSync, spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
@@ -66,14 +66,10 @@ async function findSamples(origin) {
   assert.equal((await call('GET', '/conversations')).items.length, 2);
 }
 
-async function installAndUse(source, ...flags) {
-  const cwd = mkdtempSync(join(scratch, 'install-'));
-  writeFileSync(join(cwd, 'package.json'), '{}');
-  npm(cwd, 'install', source);
-  assert.ok(!existsSync(join(cwd, 'node_modules/react-native')), 'React Native was installed');
-
-  const command = ['amps', 'serve', '--sandbox', '--port', '0', ...flags];
-  const server = spawn('npx', ['--no', '--', ...command], {
+/** `args` are npm's. They must start a sandbox, whose first line names its address. */
+async function serveAndUse(cwd, ...args) {
+  const data = mkdtempSync(join(scratch, 'data-'));
+  const server = spawn('npm', [...args, '--port', '0', '--data', data], {
     cwd,
     env: {...process.env, DATABASE_URL: ''},
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -82,15 +78,23 @@ async function installAndUse(source, ...flags) {
   const closed = once(server, 'close');
   const lines = createInterface({input: server.stdout})[Symbol.asyncIterator]();
   const {value: greeting = ''} = await lines.next();
-  assert.match(greeting, /^Amps is at /);
   try {
+    assert.match(greeting, /^Amps is at /);
     const {origin} = new URL(greeting.split(' ').at(-1));
     await sendMoney(origin);
-    if (flags.includes('--demo')) await findSamples(origin);
+    if (args.includes('--demo')) await findSamples(origin);
   } finally {
-    process.kill(-server.pid, 'SIGKILL');
+    if (server.exitCode === null) process.kill(-server.pid, 'SIGKILL');
     await closed;
   }
+}
+
+async function installAndUse(source, ...flags) {
+  const cwd = mkdtempSync(join(scratch, 'install-'));
+  writeFileSync(join(cwd, 'package.json'), '{}');
+  npm(cwd, 'install', source);
+  assert.ok(!existsSync(join(cwd, 'node_modules/react-native')), 'React Native was installed');
+  await serveAndUse(cwd, 'exec', '--no', '--', 'amps', 'serve', '--sandbox', ...flags);
   console.log(`Installed from ${source}, and sent money.`);
 }
 
@@ -98,6 +102,8 @@ try {
   npm(root, 'pack', '--pack-destination', scratch);
   await installAndUse(join(scratch, readdirSync(scratch)[0]), '--demo');
   await installAndUse(`git+${pathToFileURL(root).href.replace(/\/$/, '')}`);
+  await serveAndUse(root, 'start', '--silent', '--', '--demo');
+  console.log('Started from the checkout, and sent money.');
 } finally {
   rmSync(scratch, {recursive: true, force: true});
 }
