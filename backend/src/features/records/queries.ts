@@ -39,11 +39,11 @@ export function findRecord(
     .executeTakeFirst();
 }
 
-export async function listRecords(
+export async function listRecordRows(
   db: Db,
   business: Business,
   {kind, category, from, to, cursor, limit}: RecordQuery,
-): Promise<Page<RecordEntry>> {
+): Promise<Page<RecordRow>> {
   const last = readCursor(cursor, positionSchema);
   let query = db.selectFrom('records').selectAll().where('businessId', '=', business.id);
   if (kind) query = query.where('kind', '=', kind);
@@ -60,6 +60,15 @@ export async function listRecords(
     rows,
     limit,
     row => [row.date, row.id],
-    row => toRecord(row, business),
+    row => row,
   );
+}
+
+export async function listRecords(
+  db: Db,
+  business: Business,
+  query: RecordQuery,
+): Promise<Page<RecordEntry>> {
+  const {items, nextCursor} = await listRecordRows(db, business, query);
+  return {items: items.map(row => toRecord(row, business)), nextCursor};
 }

@@ -116,6 +116,21 @@ test('the export keeps formulas as text, amounts as numbers and each note in one
   expect(parse((await owner.get('/records.csv?kind=income')).text, {bom: true})).toHaveLength(2);
 });
 
+test('the export keeps the digits of text that looks like a number, and can be empty', async () => {
+  const {owner} = await openShop(server);
+  const read = async () =>
+    parse<Record<string, string>>((await owner.get('/records.csv')).text, {
+      bom: true,
+      columns: true,
+    });
+  expect(await read()).toEqual([]);
+  const misread = ['0712345678', '12E3', '1234567890123456'];
+  for (const note of [...misread, '250']) await add(owner, {note, amountMinor: 1});
+  const rows = (await read()).reverse();
+  expect(rows.map(row => row.note)).toEqual([...misread.map(note => `'${note}`), '250']);
+  expect(rows[0]?.amount).toBe('-0.01');
+});
+
 test('a receipt photo is private', async () => {
   const {owner} = await openShop(server);
   const {receiptUrl} = await add(owner, {receiptId: (await uploadTestImage(owner)).id});

@@ -14,7 +14,7 @@ import type {Context} from '../../platform/context';
 import {sendCsv, type Api} from '../../platform/http';
 import {notFound} from '../../platform/problem';
 import {changeBooks, requireBusiness} from '../business';
-import {recordRows} from './csv';
+import {recordsFile} from './csv';
 import {findRecord, listRecords, toRecord} from './queries';
 import {createRecord, deleteRecord, editRecord} from './service';
 import {recordTotals} from './totals';
@@ -49,11 +49,7 @@ export function recordRoutes(api: Api, ctx: Context): void {
     '/records.csv',
     {schema: {summary: 'Records as CSV', querystring: recordExportSchema}},
     async ({caller, query}, reply) =>
-      sendCsv(
-        reply,
-        'records.csv',
-        recordRows(ctx.db, await requireBusiness(ctx, caller.userId), query),
-      ),
+      sendCsv(reply, recordsFile(ctx.db, await requireBusiness(ctx, caller.userId), query)),
   );
   api.post(
     '/records',

@@ -64,10 +64,8 @@ export function readingRoutes(api: Api, ctx: Context): void {
   api.get(
     '/transactions.csv',
     {schema: {summary: "One currency's statement", querystring: statementQuerySchema}},
-    async ({caller, query}, reply) => {
-      const {fileName, rows} = await openStatement(ctx, caller.userId, query);
-      return sendCsv(reply, fileName, rows);
-    },
+    async ({caller, query}, reply) =>
+      sendCsv(reply, await openStatement(ctx, caller.userId, query)),
   );
 
   api.get(

@@ -1,9 +1,9 @@
-import {amountToDecimal, countryOf, RECEIPT_WORDS, type StatementQuery} from '@amps/core';
+import {countryOf, RECEIPT_WORDS, type StatementQuery} from '@amps/core';
 import {account, type Payment} from '../../ledger';
 import {formatInZone} from '../../platform/calendar';
 import type {Context} from '../../platform/context';
 import {prepare, type Db} from '../../platform/database';
-import type {CsvCell} from '../../platform/http';
+import type {CsvCell, CsvFile} from '../../platform/http';
 import {readUser} from '../people';
 import {periodOf} from './history';
 import {STATEMENT_WORDS} from './statement-words';
@@ -51,7 +51,7 @@ export async function openStatement(
   ctx: Context,
   userId: string,
   query: StatementQuery,
-): Promise<{fileName: string; rows: AsyncIterable<CsvCell[]>}> {
+): Promise<CsvFile> {
   const {db} = ctx;
   const user = await readUser(db, userId);
   const {timeZone} = countryOf(user.country);
@@ -66,7 +66,6 @@ export async function openStatement(
 
   const words = STATEMENT_WORDS[user.language];
   const {actions, statuses} = RECEIPT_WORDS[user.language];
-  const money = (minor: number): CsvCell => ({decimal: amountToDecimal(minor, currency)});
   const balanceRow = (label: string, date: string | undefined, minor: number): CsvCell[] => [
     date ?? null,
     null,
@@ -76,34 +75,28 @@ export async function openStatement(
     null,
     currency,
     null,
-    money(minor),
+    minor,
+  ];
+  const lineRow = (line: Line): CsvCell[] => [
+    formatInZone(line.createdAt, timeZone, 'YYYY-MM-DD HH:mm:ss'),
+    line.reference,
+    actions[line.action],
+    line.senderId === userId ? line.recipientName : line.senderName,
+    line.note,
+    statuses[line.status],
+    currency,
+    line.amountMinor,
+    line.balanceAfterMinor,
   ];
 
-  async function* rows(): AsyncGenerator<CsvCell[]> {
-    yield words.columns;
-    yield balanceRow(words.opening, query.from, opening.balanceAfterMinor);
+  async function* pages(): AsyncGenerator<CsvCell[][]> {
+    yield [words.columns, balanceRow(words.opening, query.from, opening.balanceAfterMinor)];
     for (let done = opening.position; done < closing.position; done += ROWS_PER_READ) {
-      for (const line of await readLines(
-        db,
-        id,
-        done,
-        Math.min(done + ROWS_PER_READ, closing.position),
-      )) {
-        yield [
-          formatInZone(line.createdAt, timeZone, 'YYYY-MM-DD HH:mm:ss'),
-          line.reference,
-          actions[line.action],
-          line.senderId === userId ? line.recipientName : line.senderName,
-          line.note,
-          statuses[line.status],
-          currency,
-          money(line.amountMinor),
-          money(line.balanceAfterMinor),
-        ];
-      }
+      const last = Math.min(done + ROWS_PER_READ, closing.position);
+      yield (await readLines(db, id, done, last)).map(lineRow);
     }
-    yield balanceRow(words.closing, query.to, closing.balanceAfterMinor);
+    yield [balanceRow(words.closing, query.to, closing.balanceAfterMinor)];
   }
   const fileName = ['amps', currency, query.from, query.to].filter(Boolean).join('_');
-  return {fileName: `${fileName}.csv`, rows: rows()};
+  return {fileName: `${fileName}.csv`, currency, pages: pages()};
 }

@@ -1,25 +1,41 @@
-import {stringify} from 'csv-stringify';
+import {amountToDecimal} from '@amps/core';
+import {stringify, type Options} from 'csv-stringify/sync';
 import type {FastifyReply} from 'fastify';
-import {pipeline, Readable} from 'node:stream';
+import {Readable} from 'node:stream';
 
-/** Text never runs as a formula. A `{decimal}` stays a number, even with a minus sign. */
-export type CsvCell = string | null | {decimal: string};
+/** A number is an amount in minor units, which opens as a number. Text opens as text. */
+export type CsvCell = string | number | null;
 
-export function sendCsv(
-  reply: FastifyReply,
-  fileName: string,
-  rows: AsyncIterable<CsvCell[]>,
-): FastifyReply {
-  const csv = stringify({
-    bom: true,
+export interface CsvFile {
+  fileName: string;
+  currency: string;
+  pages: AsyncIterable<CsvCell[][]>;
+}
+
+// A spreadsheet would read these as numbers, and lose a phone number's zero or a code's last digits.
+const MISREAD_AS_NUMBER = /^(?:0\d+|\d+e[+-]?\d+|\d{16,})$/i;
+
+async function* textOf({currency, pages}: CsvFile): AsyncGenerator<string> {
+  const options: Options = {
     record_delimiter: 'windows',
     escape_formulas: true,
     // Spreadsheets that split on semicolons must not find a formula after one.
     quoted_string: true,
-    cast: {object: ({decimal}) => ({value: decimal as string, escape_formulas: false})},
-  });
+    cast: {
+      number: minor => amountToDecimal(minor, currency),
+      string: text => (MISREAD_AS_NUMBER.test(text) ? `'${text}` : text),
+    },
+  };
+  let bom = true;
+  for await (const rows of pages) {
+    yield stringify(rows, {...options, bom});
+    bom = false;
+  }
+}
+
+export function sendCsv(reply: FastifyReply, file: CsvFile): FastifyReply {
   return reply
     .type('text/csv; charset=utf-8')
-    .header('content-disposition', `attachment; filename="${fileName}"`)
-    .send(pipeline(Readable.from(rows), csv, () => undefined));
+    .header('content-disposition', `attachment; filename="${file.fileName}"`)
+    .send(Readable.from(textOf(file), {objectMode: false}));
 }

@@ -1,3 +1,3 @@
 export type {Api} from './api';
-export {sendCsv, type CsvCell} from './csv';
+export {sendCsv, type CsvCell, type CsvFile} from './csv';
 export {languageOfBrowser, sendPage} from './pages';
