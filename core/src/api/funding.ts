@@ -39,7 +39,6 @@ export const bankDestinationSchema = z.object({
   accountNumber: groupedCodeSchema(/^[A-Z0-9]{5,34}$/, 'must be 5 to 34 letters or digits'),
   accountName: bankTextSchema,
 });
-export type BankDestination = z.infer<typeof bankDestinationSchema>;
 
 export const destinationSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('mobile_money'), phone: typedPhoneSchema}),

@@ -28,7 +28,6 @@ export const recordFieldsSchema = z.object({
   receiptId: idSchema.nullable().default(null).describe('An uploaded photo of the receipt'),
   editId: editIdSchema,
 });
-export type RecordFields = z.infer<typeof recordFieldsSchema>;
 
 export const recordRequestSchema = recordFieldsSchema.extend({clientId: idSchema});
 export type RecordRequest = z.infer<typeof recordRequestSchema>;

@@ -81,6 +81,16 @@ describe('uploading', () => {
     expect(await colourAt(await download(body), 5, 5)).toEqual([1, 0, 0]);
   });
 
+  test.each([
+    ['a CMYK JPEG', () => plainImage().toColourspace('cmyk').jpeg()],
+    ['a 16-bit PNG', () => plainImage().toColourspace('rgb16').png()],
+    ['a wide-gamut JPEG', () => plainImage().withIccProfile('p3').jpeg()],
+  ])('%s becomes sRGB, and stays red', async (_, image) => {
+    const stored = await download((await postImage(ama, await image().toBuffer())).body);
+    expect(await sharp(stored).metadata()).toMatchObject({space: 'srgb', depth: 'uchar'});
+    expect(await colourAt(stored, 5, 5)).toEqual([1, 0, 0]);
+  });
+
   test('one clientId makes one image, even in parallel, and is per user', async () => {
     const bytes = await plainImage().png().toBuffer();
     const replies = await Promise.all(

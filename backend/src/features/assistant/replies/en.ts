@@ -90,17 +90,4 @@ export const en = {
     period:
       'I’m not sure which period you mean. Try “last month”, “in March” or “from 1 to 15 March”.',
   },
-  categories: {
-    sales: 'Sales',
-    services: 'Services',
-    stock: 'Stock',
-    transport: 'Transport',
-    rent: 'Rent',
-    wages: 'Wages',
-    utilities: 'Utilities',
-    airtime: 'Airtime',
-    equipment: 'Equipment',
-    taxes: 'Taxes',
-    other: 'Other',
-  },
 };

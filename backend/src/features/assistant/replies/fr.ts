@@ -94,17 +94,4 @@ export const fr: typeof en = {
     period:
       'De quelle période parlez-vous\u00a0? Essayez «\u00a0le mois dernier\u00a0», «\u00a0en mars\u00a0» ou «\u00a0du 1er au 15 mars\u00a0».',
   },
-  categories: {
-    sales: 'Ventes',
-    services: 'Services',
-    stock: 'Stock',
-    transport: 'Transport',
-    rent: 'Loyer',
-    wages: 'Salaires',
-    utilities: 'Eau et électricité',
-    airtime: 'Crédit téléphonique',
-    equipment: 'Matériel',
-    taxes: 'Impôts et taxes',
-    other: 'Autre',
-  },
 };

@@ -1,4 +1,4 @@
-import {amountToText} from '@amps/core';
+import {amountToText, recordCategoryName} from '@amps/core';
 import {createInstance} from 'i18next';
 import type {Period, Setting} from '../intent';
 import {dateOf, dayFrom} from '../interpreter/dateWords';
@@ -57,9 +57,6 @@ export function voiceFor({language, locale, currency}: Setting): Voice {
         first.toUpperCase(),
       );
     },
-    category: name =>
-      Object.hasOwn(en.categories, name)
-        ? say(`categories.${name as keyof typeof en.categories}`)
-        : name,
+    category: name => recordCategoryName(name, language),
   };
 }

@@ -89,17 +89,4 @@ export const sw: typeof en = {
     period:
       'Sina uhakika wa kipindi unachomaanisha. Jaribu “mwezi uliopita”, “Machi” au “1 hadi 15 Machi”.',
   },
-  categories: {
-    sales: 'Mauzo',
-    services: 'Huduma',
-    stock: 'Bidhaa',
-    transport: 'Usafiri',
-    rent: 'Kodi ya pango',
-    wages: 'Mishahara',
-    utilities: 'Maji na umeme',
-    airtime: 'Muda wa maongezi',
-    equipment: 'Vifaa',
-    taxes: 'Kodi',
-    other: 'Mengine',
-  },
 };
