@@ -55,7 +55,7 @@ export function layoutFaults(ownWords: string[]): string[] {
     const edge = edgeFor(element);
 
     for (const text of texts) {
-      for (const {0: word, index} of text.textContent!.matchAll(/[^ \n\t/–-]+/g)) {
+      for (const {0: word, index} of text.textContent!.matchAll(/https?:\S+|[^ \n\t–-]+/g)) {
         const range = new Range();
         range.setStart(text, index);
         range.setEnd(text, index + word.length);

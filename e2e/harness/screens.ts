@@ -39,8 +39,11 @@ async function inspect(page: Page, name: string): Promise<void> {
   await page.evaluate(() => document.fonts.ready);
   await dialogsAtRest(page);
   await page.screenshot({path: join(RESULTS, 'screens', `${name}.png`)});
-  // Its usual mode opens another page for each check.
-  const {violations} = await new AxeBuilder({page}).options(AXE_OPTIONS).setLegacyMode().analyze();
+  // The usual mode opens another page for each check, which only a frame needs.
+  const {violations} = await new AxeBuilder({page})
+    .options(AXE_OPTIONS)
+    .setLegacyMode(page.frames().length === 1)
+    .analyze();
   const faults = violations.flatMap(({id, nodes}) =>
     nodes.map(
       node =>

@@ -15,6 +15,12 @@ export const invoicing: Leg = {
     const {page} = me;
     const shop = await openShop(me);
     await shop.draft();
+    const rent = {kind: 'expense', category: 'rent', amountMinor: 1_250_000};
+    await me.api.post('/records', {
+      ...rent,
+      date: new Date().toISOString().slice(0, 10),
+      clientId: randomUUID(),
+    });
     await shop.sent({items: ITEMS, dueDate: '2020-01-31'});
     await shop.sent({items: ITEMS});
     const supplier = await cast.other({pin: false});

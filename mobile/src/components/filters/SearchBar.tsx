@@ -35,7 +35,8 @@ export function SearchBar({label, value, onChange, ...input}: SearchBarProps): R
         maxLength={60}
         maxFontSizeMultiplier={2}
         {...input}
-        className="min-h-12 min-w-0 flex-1 px-0 py-2 font-regular text-base text-ink web:outline-none"
+        // The prompt is set smaller than what is typed, so that it fits with large text.
+        className={`min-h-12 min-w-0 flex-1 px-0 py-2 font-regular text-ink web:outline-none ${value ? 'text-base' : 'text-sm'}`}
       />
       {value ? (
         <IconButton icon={X} tone="muted" label={t('clearSearch')} onPress={() => onChange('')} />

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {Card} from './Card';
 import {IconDisc, type IconType} from './Icon';
+import {LargeFigure} from './LargeFigure';
 import {Text} from './Text';
 import type {StatusTone} from './tones';
 
@@ -47,9 +48,9 @@ export function Tile({label, value, children, icon, tone, onPress}: TileProps): 
         {label}
       </Text>
       {value ? (
-        <Text weight="bold" tabular>
-          {value}
-        </Text>
+        <View className="mt-auto">
+          <LargeFigure text={value} size={20} />
+        </View>
       ) : (
         children
       )}

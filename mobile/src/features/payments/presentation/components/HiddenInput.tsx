@@ -24,5 +24,7 @@ const styles = StyleSheet.create({
     height: '100%',
     opacity: 0.02,
     color: 'transparent',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 });
