@@ -113,7 +113,6 @@ export const transferRequestSchema = z.object({
   idempotencyKey: idSchema,
   proof: proofSchema,
 });
-export type TransferRequest = z.infer<typeof transferRequestSchema>;
 
 export const returnRequestSchema = z.object({idempotencyKey: idSchema, proof: proofSchema});
 export type ReturnRequest = z.infer<typeof returnRequestSchema>;

@@ -4,7 +4,7 @@ import type {CsvCell, CsvFile} from '../../platform/http';
 import {listRecordRows} from './queries';
 import type {RecordRow} from './tables';
 
-const ROWS_AT_A_TIME = 1000;
+const ROWS_AT_A_TIME = 500;
 const COLUMN_KEYS = ['date', 'kind', 'category', 'amount', 'currency', 'note', 'invoice_id'];
 
 /** Expenses are negative, so that the column sums to the profit. */

@@ -9,6 +9,9 @@ const MAX_EXPORTS = 32;
 const MAX_EXPORTS_PER_USER = 4;
 const MAX_PIPELINED = 16;
 
+// Made once: an error's stack costs a tenth of a refusal, just when there are thousands a second.
+const FULL = new Problem('busy');
+
 type Reason = 'reply' | 'work';
 
 function whenSentOrAbandoned({raw, request}: FastifyReply, listener: () => void): void {
@@ -48,14 +51,14 @@ export class Capacity {
   async waitForConnection({raw, request}: FastifyReply): Promise<void> {
     const {socket} = request.raw;
     const ahead = this.pipelined.get(socket) ?? 0;
-    if (ahead >= MAX_PIPELINED) throw new Problem('busy');
+    if (ahead >= MAX_PIPELINED) throw FULL;
     this.pipelined.set(socket, ahead + 1);
     await once(raw, 'socket');
     this.pipelined.set(socket, (this.pipelined.get(socket) ?? 1) - 1);
   }
 
   admit(reply: FastifyReply): void {
-    if (this.holds.size >= this.maxRequests) throw new Problem('busy');
+    if (this.holds.size >= this.maxRequests) throw FULL;
     this.hold(reply.request, 'reply');
     whenSentOrAbandoned(reply, () => this.release(reply.request, 'reply'));
   }
@@ -63,7 +66,7 @@ export class Capacity {
   admitExport(reply: FastifyReply, userId: string): void {
     const {exporters} = this;
     const own = exporters.filter(id => id === userId).length;
-    if (exporters.length >= MAX_EXPORTS || own >= MAX_EXPORTS_PER_USER) throw new Problem('busy');
+    if (exporters.length >= MAX_EXPORTS || own >= MAX_EXPORTS_PER_USER) throw FULL;
     exporters.push(userId);
     whenSentOrAbandoned(reply, () => exporters.splice(exporters.indexOf(userId), 1));
   }
