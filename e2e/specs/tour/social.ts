@@ -76,6 +76,7 @@ export const reading: Leg = {
     await tour.tap(assistant.ask);
     await expect(shown(page, 'screen-InvoiceEditor')).toBeVisible();
     await tour.back();
+    await expect(tour.button(assistant.openDraft)).toBeInViewport();
     await tour.stop('assistant-draft', tour.button(assistant.openDraft));
   },
 };

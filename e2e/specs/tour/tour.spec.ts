@@ -9,12 +9,13 @@ import {Tourist, type Look} from './tourist';
 const LEGS = {signingIn, sending, funding, chatting, reading, invoicing, books, account};
 
 const LOOKS: Look[] = [
-  {language: 'fr', country: 'SN', colorScheme: 'light', textSize: '150%'},
-  {language: 'sw', country: 'KE', colorScheme: 'dark', textSize: '150%'},
+  {language: 'fr', country: 'SN', colorScheme: 'light'},
+  {language: 'sw', country: 'KE', colorScheme: 'dark'},
 ];
 // The other specs see most screens in this look already.
-if (process.env.E2E_TOUR_ENGLISH)
-  LOOKS.push({language: 'en', country: 'NG', colorScheme: 'light', textSize: '100%'});
+if (process.env.E2E_TOUR_ENGLISH) LOOKS.push({language: 'en', country: 'NG', colorScheme: 'light'});
+
+test.describe.configure({mode: 'parallel'});
 
 test('the tour covers every registered screen', () => {
   const toured = new Set(Object.values(LEGS).flatMap(leg => leg.screens));

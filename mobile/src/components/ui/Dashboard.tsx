@@ -35,10 +35,13 @@ interface TileProps {
   onPress?: () => void;
 }
 
-/** Two fit side by side in a wrapping row. */
+const LONGEST_HALF_WIDTH_VALUE = 12;
+
+/** Two fit side by side in a wrapping row, unless a long figure needs the whole width. */
 export function Tile({label, value, children, icon, tone, onPress}: TileProps): ReactElement {
+  const isLong = (value?.length ?? 0) > LONGEST_HALF_WIDTH_VALUE;
   return (
-    <Card onPress={onPress} className="grow basis-[45%] gap-1">
+    <Card onPress={onPress} className={`grow gap-1 ${isLong ? 'basis-full' : 'basis-[45%]'}`}>
       {icon && (
         <View className="mb-1">
           <IconDisc icon={icon} tone={tone} size={36} />

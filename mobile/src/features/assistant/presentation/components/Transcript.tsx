@@ -43,20 +43,27 @@ export function Transcript({
   }, [lastId]);
 
   return (
-    <FlashList
-      ref={list}
-      testID="transcript"
-      tabIndex={0}
-      data={lines}
-      keyExtractor={line => line.id}
-      getItemType={line => line.role}
-      renderItem={({item}) => <Bubble line={item} isLatest={item.id === lastId} onOpen={onOpen} />}
-      extraData={lastId}
-      maintainVisibleContentPosition={FROM_BOTTOM}
-      contentContainerStyle={CONTENT}
-      keyboardShouldPersistTaps="handled"
-      onStartReached={onOlder}
-    />
+    <View
+      className="flex-1"
+      // The answer stays in view when the keyboard opens, or the editor that covered it closes.
+      onLayout={() => list.current?.scrollToEnd({animated: false})}>
+      <FlashList
+        ref={list}
+        testID="transcript"
+        tabIndex={0}
+        data={lines}
+        keyExtractor={line => line.id}
+        getItemType={line => line.role}
+        renderItem={({item}) => (
+          <Bubble line={item} isLatest={item.id === lastId} onOpen={onOpen} />
+        )}
+        extraData={lastId}
+        maintainVisibleContentPosition={FROM_BOTTOM}
+        contentContainerStyle={CONTENT}
+        keyboardShouldPersistTaps="handled"
+        onStartReached={onOlder}
+      />
+    </View>
   );
 }
 
