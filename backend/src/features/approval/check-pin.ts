@@ -2,7 +2,7 @@ import {PIN_TRIES} from '@amps/core';
 import type {Caller} from '../../platform/caller';
 import {after, MINUTE} from '../../platform/clock';
 import type {Context} from '../../platform/context';
-import {inTransaction, type Db, type Tx} from '../../platform/database';
+import {inTransaction, prepare, type Db, type Tx} from '../../platform/database';
 import {Problem} from '../../platform/problem';
 import {lockAccount, type Session} from '../auth';
 import {assertMayGuess, markProven} from './guesses';
@@ -13,6 +13,12 @@ import type {PinRow} from './tables';
 const LOCKOUT = 30 * MINUTE;
 
 const pinChanged = (): Problem => new Problem('busy', {detail: 'The PIN has just changed'});
+
+const findGuessed = prepare<Pick<PinRow, 'pinHash' | 'lockedUntil'> & {proven: boolean}>(`
+  select pin_hash, locked_until, proven from sessions join pins using (user_id) where id = $1`);
+
+const lockPin = prepare<Pick<PinRow, 'pinHash' | 'lockedUntil' | 'strikes'>>(`
+  select pin_hash, locked_until, strikes from pins where user_id = $1 for update`);
 
 export function readPin(db: Db, userId: string): Promise<PinRow | undefined> {
   return db.selectFrom('pins').selectAll().where('userId', '=', userId).executeTakeFirst();
@@ -48,6 +54,17 @@ async function strike(
   });
 }
 
+/** Waits for the verdicts ahead of this one, and reads what they left. */
+async function awaitTurn(
+  db: Db,
+  userId: string,
+  pinHash: string,
+): Promise<Pick<PinRow, 'lockedUntil' | 'strikes'>> {
+  const [row] = await lockPin(db, userId);
+  if (row?.pinHash !== pinHash) throw pinChanged();
+  return row;
+}
+
 /**
  * The hash is computed outside any lock. Its verdict, right or wrong, then waits for the same row
  * lock and counts only if the account is still unlocked, so parallel guesses get five tries.
@@ -55,24 +72,21 @@ async function strike(
  */
 async function matchPin(ctx: Context, caller: Caller, pin: string): Promise<string> {
   const {userId, sessionId} = caller;
-  const {pinHash, lockedUntil, proven} = await ctx.db
-    .selectFrom('pins')
-    .innerJoin('sessions', 'sessions.userId', 'pins.userId')
-    .select(['pinHash', 'lockedUntil', 'proven'])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirstOrThrow(() => new Problem('pin_not_set'));
+  const [guessed] = await findGuessed(ctx.db, sessionId);
+  if (!guessed) throw new Problem('pin_not_set');
+  const {pinHash, lockedUntil, proven} = guessed;
   await assertMayGuess(ctx.db, {userId, proven});
   assertNotLocked(ctx, lockedUntil);
   const isRight = await pinMatches(ctx, pinHash, pin);
 
+  // Most right PINs change nothing, and so need no transaction.
+  if (isRight && proven) {
+    const row = await awaitTurn(ctx.db, userId, pinHash);
+    assertNotLocked(ctx, row.lockedUntil);
+    if (row.strikes === 0) return pinHash;
+  }
   const refusal = await inTransaction(ctx.db, async tx => {
-    const row = await tx
-      .selectFrom('pins')
-      .selectAll()
-      .where('userId', '=', userId)
-      .forUpdate()
-      .executeTakeFirst();
-    if (row?.pinHash !== pinHash) throw pinChanged();
+    const row = await awaitTurn(tx, userId, pinHash);
     await assertMayGuess(tx, {userId, proven});
     assertNotLocked(ctx, row.lockedUntil);
     if (!isRight) return strike(ctx, tx, caller, row.strikes);

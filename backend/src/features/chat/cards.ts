@@ -1,10 +1,12 @@
 import type {PaymentCard} from '@amps/core';
+import {setTimeout as pause} from 'node:timers/promises';
 import type {Context} from '../../platform/context';
 import {inBatch, prepare} from '../../platform/database';
 import {announceMessages, appendMessages, type Draft} from './append';
 import {conversationIdOf} from './pairs';
 
 const MAX_CARDS_AT_ONCE = 1000;
+const GATHER_MS = 25;
 
 interface ClaimedPayment extends PaymentCard {
   id: string;
@@ -49,5 +51,8 @@ export async function writePaymentCards(ctx: Context, now: Date): Promise<boolea
     appendMessages(tx, now, (await claimPayments(tx)).map(cardOf)),
   );
   announceMessages(ctx, posted);
-  return posted.length === MAX_CARDS_AT_ONCE;
+  if (posted.length === MAX_CARDS_AT_ONCE) return true;
+  // On a busy server the next cards then share a transaction. On a quiet one none is held up.
+  if (posted.length > 0) await pause(GATHER_MS);
+  return false;
 }

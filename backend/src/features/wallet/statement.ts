@@ -8,7 +8,7 @@ import {readUser} from '../people';
 import {periodOf} from './history';
 import {STATEMENT_WORDS} from './statement-words';
 
-const ROWS_PER_READ = 500;
+const ROWS_PER_READ = 250;
 
 interface Line extends Pick<
   Payment,

@@ -58,6 +58,10 @@ export function postgresEngine(pool: pg.Pool): Engine {
       });
       return {
         async query(text, values) {
+          // Statements that are sent together leave in one packet, and wake PostgreSQL once.
+          const {stream} = client.connection;
+          stream.cork();
+          process.nextTick(() => stream.uncork());
           const result = await client.query({text, values, name: statementNameOf(text)});
           return {rows: result.rows ?? [], affected: result.rowCount ?? 0};
         },
