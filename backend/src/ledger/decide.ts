@@ -17,13 +17,14 @@ export interface GroupState {
   books: Books;
   payers: Map<string, Payer>;
   payees: Map<string, Payee>;
+  endedSessions: Set<string>;
   hourlyUse: Map<string, HourlyUse>;
   usedKeys: KeyRecord[];
 }
 
 export interface Decision {
   outcome: Payment | Problem;
-  /** False if the key had been used before, and nothing was written. */
+  /** False if nothing was written, as when the key had been used before. */
   isNew: boolean;
 }
 
@@ -119,6 +120,9 @@ export function decideGroup(requests: LedgerRequest[], state: GroupState): Group
     const terms = request.kind === 'cancel' ? undefined : request.key;
     const earlier = keys.get(key);
     if (earlier) return {outcome: outcomeOf(earlier, terms), isNew: false};
+    if (request.kind === 'pay' && state.endedSessions.has(request.key.sessionId ?? '')) {
+      return {outcome: new Problem('unauthorized'), isNew: false};
+    }
 
     const record =
       request.kind === 'pay'

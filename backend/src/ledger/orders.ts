@@ -7,6 +7,8 @@ import type {Movement} from './books';
 export type Terms = PaymentTerms<PaymentAction>;
 
 export interface PaymentOrder extends Terms {
+  /** The sign-in that approved it. The operator's orders and an outsider's have none. */
+  sessionId?: string;
   /** For the actions that pay another user. */
   recipientId?: string;
   /** How receipts name a party that is outside Amps. */

@@ -16,6 +16,9 @@ const lockPayers = prepare<Payer>(`
   select id, display_name, frozen_at, hold_until, deleted_at from users
   where id = any($1::uuid[]) order by id for no key update`);
 
+const findEndedSessions = prepare<{id: string}>(`
+  select id from sessions where id = any($1::uuid[]) and ended_at is not null`);
+
 const findPayees = prepare<Payee>(`
   select id, display_name from users
   where id = any($1::uuid[]) and deleted_at is null and handle is not null`);
@@ -46,8 +49,11 @@ export async function postGroup(
   const orders = requests.filter(request => request.kind === 'pay').map(({key}) => key);
   const userIds = requests.map(({key}) => key.senderId);
   const keys = requests.map(({key}) => key.idempotencyKey);
-  const [payers, usedKeys, hourlyUse, {books, payees}] = await together(
+  const sessionIds = orders.flatMap(order => order.sessionId ?? []);
+  const [payers, endedSessions, usedKeys, hourlyUse, {books, payees}] = await together(
     lockPayers(tx, userIds).then(byId),
+    // Whatever lifted a hold or a freeze while this waited may also have signed the device out.
+    findEndedSessions(tx, sessionIds).then(rows => new Set(rows.map(({id}) => id))),
     // Only the holder of a payer's lock can use her keys or her allowance. Reading them before the
     // accounts are locked keeps a busy recipient's lock short.
     readKeys(tx, userIds, keys),
@@ -57,7 +63,8 @@ export async function postGroup(
   // After the locks, so that an account's entries are in time order.
   const now = ctx.clock.now();
 
-  const state = {now, limits: ctx.config, books, payers, payees, hourlyUse, usedKeys};
+  const limits = ctx.config;
+  const state = {now, limits, books, payers, payees, endedSessions, hourlyUse, usedKeys};
   const {decisions, records, changes} = decideGroup(requests, state);
   await writeBooks(tx, now, books, records);
   afterCommit(tx, () => announce(ctx, changes));

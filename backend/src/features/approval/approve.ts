@@ -6,6 +6,7 @@ import {
   refusePayment,
   toTransaction,
   type Payment,
+  type PaymentOrder,
   type Terms,
 } from '../../ledger';
 import type {Caller} from '../../platform/caller';
@@ -13,6 +14,8 @@ import type {Context} from '../../platform/context';
 import {Problem} from '../../platform/problem';
 import {checkPin} from './check-pin';
 import {checkNotLocked, checkSignature} from './device-keys';
+
+type Pay = (approved: PaymentOrder) => Promise<Payment>;
 
 async function earlierPayment(ctx: Context, terms: Terms): Promise<Payment | undefined> {
   const record = await findKey(ctx.db, terms.senderId, terms.idempotencyKey);
@@ -32,9 +35,8 @@ function checkProof(
 }
 
 function shouldCloseKey(error: unknown): error is Problem {
-  return (
-    error instanceof Problem && !error.facts.final && error.status < 500 && error.status !== 429
-  );
+  if (!(error instanceof Problem) || error.facts.final) return false;
+  return error.status < 500 && error.status !== 401 && error.status !== 429;
 }
 
 async function approveAndPay(
@@ -42,7 +44,7 @@ async function approveAndPay(
   caller: Caller,
   terms: Terms,
   proof: Proof | null,
-  pay: () => Promise<Payment>,
+  pay: Pay,
 ): Promise<Payment> {
   // A replay must not spend a PIN try. Other proofs cost nothing, so the ledger's look-up will do.
   const replayed = proof && 'pin' in proof && (await earlierPayment(ctx, terms));
@@ -55,7 +57,7 @@ async function approveAndPay(
     throw error;
   }
   try {
-    return await pay();
+    return await pay({...terms, sessionId: caller.sessionId});
   } catch (error) {
     if (shouldCloseKey(error)) return refusePayment(ctx, terms, error);
     throw error;
@@ -64,15 +66,15 @@ async function approveAndPay(
 
 /**
  * The way of every money route. A used key answers with its first outcome. Otherwise the proof is
- * checked and `pay` runs, and any refusal that it throws becomes final for the key. A top-up has
- * no proof, but a lockout stops it too.
+ * checked and `pay` posts the approved order. Any refusal that it throws becomes final for the
+ * key. A top-up has no proof, but a lockout stops it too.
  */
 export async function withApproval(
   ctx: Context,
   caller: Caller,
   terms: Terms,
   proof: Proof | null,
-  pay: () => Promise<Payment>,
+  pay: Pay,
 ): Promise<Transaction> {
   return toTransaction(ctx, await approveAndPay(ctx, caller, terms, proof, pay), caller.userId);
 }

@@ -14,8 +14,9 @@ const LOCKOUT = 30 * MINUTE;
 
 const pinChanged = (): Problem => new Problem('busy', {detail: 'The PIN has just changed'});
 
-const findGuessed = prepare<Pick<PinRow, 'pinHash' | 'lockedUntil'> & {proven: boolean}>(`
-  select pin_hash, locked_until, proven from sessions join pins using (user_id) where id = $1`);
+const findGuessed = prepare<{pinHash: string | null; lockedUntil: Date | null; proven: boolean}>(`
+  select pin_hash, locked_until, proven from sessions left join pins using (user_id)
+  where id = $1 and ended_at is null`);
 
 const lockPin = prepare<Pick<PinRow, 'pinHash' | 'lockedUntil' | 'strikes'>>(`
   select pin_hash, locked_until, strikes from pins where user_id = $1 for update`);
@@ -73,8 +74,10 @@ async function awaitTurn(
 async function matchPin(ctx: Context, caller: Caller, pin: string): Promise<string> {
   const {userId, sessionId} = caller;
   const [guessed] = await findGuessed(ctx.db, sessionId);
-  if (!guessed) throw new Problem('pin_not_set');
+  // A body can arrive minutes after its token was checked.
+  if (!guessed) throw new Problem('unauthorized');
   const {pinHash, lockedUntil, proven} = guessed;
+  if (!pinHash) throw new Problem('pin_not_set');
   await assertMayGuess(ctx.db, {userId, proven});
   assertNotLocked(ctx, lockedUntil);
   const isRight = await pinMatches(ctx, pinHash, pin);

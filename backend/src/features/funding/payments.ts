@@ -39,9 +39,9 @@ export async function topUp(
   const phone = await readPhone(ctx, caller.userId, typed);
   const party: Destination = {kind: 'mobile_money', phone};
   const terms: Terms = {...fields, action: 'topup', senderId: caller.userId, target: phone};
-  return withApproval(ctx, caller, terms, null, () =>
+  return withApproval(ctx, caller, terms, null, approved =>
     inTransaction(ctx.db, async tx => {
-      const payment = await openPayment(ctx, tx, terms, party);
+      const payment = await openPayment(ctx, tx, approved, party);
       await limitUnpaidTopups(ctx, tx, caller.userId);
       return payment;
     }),
@@ -61,7 +61,7 @@ export async function withdraw(
     senderId: caller.userId,
     target: destinationLine(party),
   };
-  return withApproval(ctx, caller, terms, proof, () =>
-    inTransaction(ctx.db, tx => openPayment(ctx, tx, terms, party)),
+  return withApproval(ctx, caller, terms, proof, approved =>
+    inTransaction(ctx.db, tx => openPayment(ctx, tx, approved, party)),
   );
 }

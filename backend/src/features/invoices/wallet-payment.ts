@@ -1,5 +1,5 @@
 import type {InvoicePayment, Transaction} from '@amps/core';
-import {postPayment, type Payment, type Terms} from '../../ledger';
+import {postPayment, type Payment, type PaymentOrder, type Terms} from '../../ledger';
 import type {Caller} from '../../platform/caller';
 import type {Context} from '../../platform/context';
 import {inTransaction} from '../../platform/database';
@@ -10,7 +10,7 @@ import {requireAllowed} from './changes';
 import {settleInvoice} from './closing';
 
 /** The posting, the paid status and the income entry commit together. */
-function pay(ctx: Context, terms: Terms): Promise<Payment> {
+function pay(ctx: Context, terms: PaymentOrder): Promise<Payment> {
   return inTransaction(ctx.db, async tx => {
     const issued = await findAddressed(tx, terms.target, terms.senderId);
     if (!issued) throw notFound();
@@ -47,5 +47,5 @@ export function payFromWallet(
     senderId: caller.userId,
     target: invoiceId,
   };
-  return withApproval(ctx, caller, terms, proof, () => pay(ctx, terms));
+  return withApproval(ctx, caller, terms, proof, approved => pay(ctx, approved));
 }

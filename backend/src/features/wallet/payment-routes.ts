@@ -36,7 +36,7 @@ export function paymentRoutes(api: Api, ctx: Context): void {
         senderId: caller.userId,
         target: body.recipientId,
       };
-      return withApproval(ctx, caller, order, proof, () => submitPayment(ctx, order));
+      return withApproval(ctx, caller, order, proof, approved => submitPayment(ctx, approved));
     },
   );
 

@@ -52,5 +52,5 @@ export async function returnTransfer(
     currency,
     idempotencyKey,
   };
-  return withApproval(ctx, caller, terms, proof, () => undoTransfer(ctx, terms));
+  return withApproval(ctx, caller, terms, proof, approved => undoTransfer(ctx, approved));
 }
