@@ -26,7 +26,7 @@ export type Outcome =
   /** `handle` is whatever the adapter needs to ask again. It is stored and passed to `check`. */
   | {state: 'pending'; handle: string | null}
   | ({state: 'completed'; providerRef: string} & ReportedAmount)
-  /** `atTheDoor`: this call was turned away, which says nothing about an earlier one. */
+  /** `atTheDoor`: this attempt made no transaction, which says nothing about an earlier one. */
   | {state: 'failed'; reason: FundingFailure; providerRef: string | null; atTheDoor: boolean}
   /** A timeout, a 5xx or a reply that we cannot read. The money may or may not have moved. */
   | {state: 'unknown'; detail: string};

@@ -138,6 +138,51 @@ describe('a provider that misbehaves', () => {
     expect(await reviewsOf(withdrawal.reference)).toEqual(['resend_refused']);
   });
 
+  it.each([
+    ['over a limit', {errorCategory: 'businessRule', errorCode: 'dailyValueLimitExceeded'}],
+    ['with no reason', undefined],
+  ])('keeps holding a paid withdrawal whose repeat is taken and fails %s', async (_, error) => {
+    const user = await kenyan(50_000);
+    const {client} = providersOf(server.ctx).get('KES');
+    const get = client.get.bind(client);
+    const stateOfRepeat = status => ({
+      status: 200,
+      body: {serverCorrelationId: 'repeat', status, error},
+    });
+    onTestFinished(() => void vi.restoreAllMocks());
+    provider().faults = {call: () => 'lose_reply', callback: () => 0};
+    const {body: withdrawal} = await withdraw(user, 20_000);
+    await server.tick();
+    provider().faults = {callback: () => 0};
+
+    let isFirstOnRecord = false;
+    vi.spyOn(client, 'post').mockResolvedValue(stateOfRepeat('pending'));
+    vi.spyOn(client, 'get').mockImplementation(async (path, signal) => {
+      if (path === 'requeststates/repeat') return stateOfRepeat('failed');
+      return isFirstOnRecord ? get(path, signal) : {status: 404};
+    });
+    await server.tick(MINUTE);
+    await server.tick(MINUTE);
+    expect(await wallet(user)).toMatchObject({availableMinor: 30_000, heldMinor: 20_000});
+    expect(await reviewsOf(withdrawal.reference)).toEqual(['resend_refused']);
+
+    isFirstOnRecord = true;
+    await server.tick(MINUTE);
+    expect(await wallet(user)).toMatchObject({availableMinor: 30_000, heldMinor: 0});
+    expect(await reviewsOf(withdrawal.reference)).toEqual([]);
+  });
+
+  it('keeps asking about a payment that the operator gave up on while it was pending', async () => {
+    const user = await kenyan();
+    const {body: topup} = await topUp(user, 10_000, '0006');
+    await server.tick(DAY);
+    await server.operate('settle', [topup.reference, 'failed']);
+    for (const wait of [10 * MINUTE, DAY, DAY]) await server.tick(wait);
+    await rewrite(topup.reference, {result: 'completed', callbacksOwed: 0});
+    await server.tick(HOUR);
+    expect(await reviewsOf(topup.reference)).toEqual(['contradiction']);
+  });
+
   it('backs off, queues a stuck payment after 24 hours, and still accepts a late answer', async () => {
     const user = await kenyan(50_000);
     const {body: withdrawal} = await withdraw(user, 20_000, '0006');

@@ -67,7 +67,7 @@ async function applyVerdict(
 
 function askAgainAt(request: RequestRow, outcome: CheckOutcome, now: Date): Date | null {
   if (!request.finishedAt) return nextPollAt(request, now);
-  if (outcome.state === 'unknown') return retryLookAt(request.finishedAt, now);
+  if (['unknown', 'pending'].includes(outcome.state)) return retryLookAt(request.finishedAt, now);
   return request.state === 'failed' ? secondLookAt(request.finishedAt, now) : null;
 }
 
@@ -91,12 +91,11 @@ export function recordOutcome(
     if (outcome.state === 'pending' && outcome.handle)
       await updateRequest(tx, request.id, {handle: outcome.handle});
 
-    if (
-      outcome.state === 'failed' &&
-      outcome.atTheDoor &&
-      request.sends > 1 &&
-      request.kind !== 'collection'
-    ) {
+    const isRepeatRefused = outcome.state === 'failed' && outcome.atTheDoor && request.sends > 1;
+    // The handle may be the repeat's, so the next poll asks by our own id.
+    if (isRepeatRefused) await updateRequest(tx, request.id, {handle: null});
+
+    if (isRepeatRefused && request.kind !== 'collection') {
       if (request.state !== 'open') return;
       const detail = `A repeat was refused (${outcome.reason}), but the first attempt may have been paid`;
       await openReview(ctx, tx, request, 'resend_refused', detail);

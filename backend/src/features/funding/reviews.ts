@@ -21,6 +21,16 @@ export async function openReview(
     );
 }
 
+export async function isInReview(tx: Tx, requestId: string): Promise<boolean> {
+  const open = await tx
+    .selectFrom('providerReviews')
+    .select('cause')
+    .where('requestId', '=', requestId)
+    .where('closedAt', 'is', null)
+    .executeTakeFirst();
+  return open !== undefined;
+}
+
 /** Returns how many were open. */
 export async function closeReviews(
   ctx: Context,

@@ -25,7 +25,7 @@ export function secondLookAt(failedAt: Date, now: Date): Date | null {
   return SECOND_LOOKS.map(wait => after(failedAt, wait)).find(time => time > now) ?? null;
 }
 
-/** When to repeat a question about a finished request that went unanswered. */
+/** When to repeat a question about a finished request that the provider has not decided. */
 export function retryLookAt(finishedAt: Date, now: Date): Date | null {
   return now < after(finishedAt, GIVE_UP_AFTER) ? after(now, HOUR) : null;
 }

@@ -95,7 +95,7 @@ describe('sending', () => {
           errorReference: problem('businessRule', 'dailyValueLimitExceeded'),
         },
       ],
-      {state: 'failed', reason: 'provider_limit', atTheDoor: false},
+      {state: 'failed', reason: 'provider_limit', atTheDoor: true},
     ],
     ['a 500, whatever it says', [500, problem('validation', 'formatError')], {state: 'unknown'}],
     ['a rate limit', [400, problem('businessRule', 'rateLimitError')], {state: 'unknown'}],
@@ -150,6 +150,22 @@ describe('a repeat that is accepted, and then fails as a duplicate,', () => {
 });
 
 describe('checking', () => {
+  it.each<[string, Answer, object]>([
+    [
+      'failed too',
+      [200, {...paid, transactionStatus: 'failed'}],
+      {state: 'failed', reason: 'provider_limit', providerRef: 'T1', atTheDoor: false},
+    ],
+    ['was paid', [200, paid], completed],
+    ['does not exist', [404, {}], {state: 'failed', atTheDoor: true}],
+    ['cannot be read', [503, {}], {state: 'unknown'}],
+  ])('judges a failed request by its transaction, which %s', async (_name, answer, outcome) => {
+    const error = problem('businessRule', 'dailyValueLimitExceeded');
+    const state = {serverCorrelationId: 's', status: 'failed', objectReference: 'T1', error};
+    const {provider} = await scripted(({url}) => (url!.endsWith('/T1') ? answer : [200, state]));
+    expect(await provider.check(request, 'requeststates/s')).toMatchObject(outcome);
+  });
+
   it('reports a payment that the provider has no record of as unseen, not failed', async () => {
     const {provider} = await scripted(() => [404, problem('identification', 'identifierError')]);
     expect(await provider.check(request, 'requeststates/s')).toEqual({state: 'unseen'});

@@ -215,15 +215,27 @@ export class GsmaProvider implements MobileMoneyProvider {
     const {serverCorrelationId, status, objectReference, error, errorReference} =
       requestStateSchema.parse(body);
     if (isRepeat(error ?? errorReference)) return undefined;
-    if (status === 'failed') {
-      const reason = failureOf(error ?? errorReference);
-      return {state: 'failed', reason, providerRef: objectReference ?? null, atTheDoor: false};
+    const made =
+      objectReference && ['completed', 'failed'].includes(status)
+        ? await this.readTransaction(request, objectReference, signal)
+        : undefined;
+    if (status !== 'failed') {
+      const handle = `requeststates/${encodeURIComponent(serverCorrelationId)}`;
+      return made ?? {state: 'pending', handle};
     }
-    if (status === 'completed' && objectReference) {
-      const path = `transactions/${encodeURIComponent(objectReference)}`;
-      const found = bodyOf(await this.client.get(path, signal));
-      return outcomeOf(request, transactionSchema.parse(found));
-    }
-    return {state: 'pending', handle: `requeststates/${encodeURIComponent(serverCorrelationId)}`};
+    // A request state speaks for one attempt. Only a transaction speaks for the payment.
+    const reason = failureOf(error ?? errorReference);
+    if (!made) return {state: 'failed', reason, providerRef: null, atTheDoor: true};
+    return made.state === 'failed' ? {...made, reason} : made;
+  }
+
+  private async readTransaction(
+    request: ProviderRequest,
+    reference: string,
+    signal: AbortSignal,
+  ): Promise<Outcome | undefined> {
+    const reply = await this.client.get(`transactions/${encodeURIComponent(reference)}`, signal);
+    if (reply.status === 404) return undefined;
+    return outcomeOf(request, transactionSchema.parse(bodyOf(reply)));
   }
 }

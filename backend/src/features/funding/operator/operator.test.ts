@@ -227,9 +227,10 @@ describe('reconciliation', () => {
       },
     });
     await server.tick();
+    // Once from the statement, and once from the provider's record of the payment.
     expect([await reviewsOf(wrong.reference), await reviewsOf(missing.reference)]).toEqual([
-      ['mismatch'],
-      ['contradiction'],
+      ['mismatch', 'mismatch'],
+      ['contradiction', 'contradiction'],
     ]);
 
     const dayBefore = await server.operate('reconcile', ['KES'], {
@@ -237,6 +238,29 @@ describe('reconciliation', () => {
       to: '2027-01-14',
     });
     expect(dayBefore).toMatchObject({foundFaults: false, report: {checked: 0}});
+  });
+
+  it.each([
+    ['a wrong amount booked as failed', '0005', 'failed', 'refund', 0],
+    ['a late payment that was dismissed', '0001', 'dismiss', 'completed', 10_000],
+  ])('lets the operator put right %s', async (_what, ending, mistake, remedy, balance) => {
+    await server.tick(3 * DAY);
+    const user = await kenyan();
+    const {reference} = (await topUp(user, 10_000, ending)).body;
+    await server.tick(2_000);
+    await rewrite(reference, {result: 'completed'});
+    await server.tick();
+    await server.operate('settle', [reference, mistake]);
+
+    for (let run = 0; run < 2; run += 1) {
+      expect((await server.operate('reconcile', ['KES'])).foundFaults).toBe(true);
+      await server.tick(1_000);
+    }
+    expect(await reviewsOf(reference)).toEqual(['contradiction']);
+    await server.operate('settle', [reference, remedy]);
+    await server.tick(2_000);
+    expect(await user.balance()).toBe(balance);
+    expect((await server.operate('reconcile', ['KES'])).report).toMatchObject({findings: []});
   });
 
   it('fails, and does not pass, when the statement cannot be read', async () => {

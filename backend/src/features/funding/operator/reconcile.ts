@@ -4,11 +4,13 @@ import type {MobileMoneyProvider, StatementEntry} from '../../../connectors/mobi
 import {dateInZone, endOfDay, startOfDay} from '../../../platform/calendar';
 import {after, DAY} from '../../../platform/clock';
 import type {Context} from '../../../platform/context';
+import {inTransaction} from '../../../platform/database';
 import type {OperatorCommand} from '../../../platform/operator';
 import {Problem} from '../../../platform/problem';
 import {reportedText} from '../outcomes';
 import {providersOf, requireProvider} from '../rails';
-import {promptPoll} from '../requests';
+import {lockRequest, promptPoll} from '../requests';
+import {isInReview, openReview} from '../reviews';
 import type {RequestRow} from '../tables';
 
 const MAX_DAYS = 31;
@@ -76,6 +78,19 @@ function faultOf(entry: StatementEntry, request: Ours | undefined): Finding['kin
     : 'wrong_amount';
 }
 
+/** Even after an earlier decision, which the statement has now shown to be wrong. */
+async function sendToReview(ctx: Context, requestId: string, kind: Finding['kind']): Promise<void> {
+  await inTransaction(ctx.db, async tx => {
+    const request = await lockRequest(tx, requestId);
+    if (await isInReview(tx, requestId)) return;
+    const cause = kind === 'wrong_amount' ? 'mismatch' : 'contradiction';
+    const detail = `Reconciling at ${ctx.clock.now().toISOString()} found: ${kind}`;
+    await openReview(ctx, tx, request, cause, detail);
+  });
+  // The decision may need the provider's own reference and amount.
+  await promptPoll(ctx, 'id', requestId);
+}
+
 async function reconcileCurrency(
   ctx: Context,
   currency: string,
@@ -117,8 +132,7 @@ async function reconcileCurrency(
     if (bookedBefore && inPeriod(request.createdAt)) faults.push(['missing', request, undefined]);
   }
 
-  // If the provider's own record of a payment contradicts ours, this puts it in the review queue.
-  for (const [, request] of faults) if (request) await promptPoll(ctx, 'id', request.id);
+  for (const [kind, request] of faults) if (request) await sendToReview(ctx, request.id, kind);
   const findings = faults.map(([kind, request, entry]) => ({
     kind,
     reference: request?.reference ?? null,
