@@ -2,7 +2,7 @@ import {perContext, type Context} from '../platform/context';
 import {account} from './accounts';
 import type {Books} from './books';
 import type {Payment} from './tables';
-import {toTransaction} from './view';
+import {transactionSeenBy} from './view';
 
 export interface PaymentChange {
   payment: Payment;
@@ -36,7 +36,7 @@ export function announce(ctx: Context, changes: PaymentChange[]): void {
     for (const {userId, availableMinor} of parties) {
       if (!ctx.sockets.mayReach(userId)) continue;
       ctx.sockets.send(userId, 'wallet:update', {
-        transaction: toTransaction(ctx, payment, userId),
+        transaction: transactionSeenBy(ctx, payment, userId),
         balance: availableMinor === undefined ? null : {currency: payment.currency, availableMinor},
       });
     }

@@ -10,4 +10,4 @@ export type {PaymentOrder, Terms} from './orders';
 export {postPayment} from './post';
 export {cancelKey, refusePayment, submitPayment} from './queue';
 export type {Payment} from './tables';
-export {toTransaction, TYPE_OF_ACTION} from './view';
+export {transactionSeenBy, TYPE_OF_ACTION} from './view';

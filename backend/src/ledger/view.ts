@@ -15,7 +15,7 @@ function receiptUrlOf(ctx: Context, payment: Payment): string {
   return `${ctx.config.publicUrl}/r/${payment.receiptSecret}/${payment.reference}`;
 }
 
-export function toTransaction(ctx: Context, payment: Payment, viewerId: string): Transaction {
+export function transactionSeenBy(ctx: Context, payment: Payment, viewerId: string): Transaction {
   const direction = payment.senderId === viewerId ? 'out' : 'in';
   return {
     id: payment.id,

@@ -17,7 +17,7 @@ export const approvalProblems = {
   older_device_protected: 403,
 } as const;
 
-export const PIN_LENGTH = 6;
+export const PIN_DIGITS = 6;
 export const PIN_TRIES = 5;
 
 export const pinSchema = z.string().regex(/^\d{6}$/, 'must be 6 digits');

@@ -122,7 +122,7 @@ export const customerSchema = businessRowSchema.extend({
 });
 export type Customer = z.infer<typeof customerSchema>;
 
-export const customerQuerySchema = pageQuerySchema.extend({
+export const customerListingSchema = pageQuerySchema.extend({
   q: lineSchema(80).optional().describe('Part of a name, phone number or e-mail address'),
 });
-export type CustomerQuery = z.infer<typeof customerQuerySchema>;
+export type CustomerListing = z.infer<typeof customerListingSchema>;

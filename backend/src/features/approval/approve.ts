@@ -4,7 +4,7 @@ import {
   outcomeOf,
   paymentOrThrow,
   refusePayment,
-  toTransaction,
+  transactionSeenBy,
   type Payment,
   type PaymentOrder,
   type Terms,
@@ -76,5 +76,5 @@ export async function withApproval(
   proof: Proof | null,
   pay: Pay,
 ): Promise<Transaction> {
-  return toTransaction(ctx, await approveAndPay(ctx, caller, terms, proof, pay), caller.userId);
+  return transactionSeenBy(ctx, await approveAndPay(ctx, caller, terms, proof, pay), caller.userId);
 }

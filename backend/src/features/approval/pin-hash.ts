@@ -17,7 +17,7 @@ function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   return hashing.pendingCount < MAX_WAITING ? hashing(work) : Promise.reject(new Problem('busy'));
 }
 
-export function hashPin(ctx: Context, pin: string): Promise<string> {
+export function pinHashOf(ctx: Context, pin: string): Promise<string> {
   return inTurn(() => hash(pin, {...PIN_HASH_COST, secret: Buffer.from(ctx.config.pinPepper)}));
 }
 

@@ -8,7 +8,7 @@ import {readPin, withPin} from './check-pin';
 import {removeDeviceKeys} from './device-keys';
 import {markProven} from './guesses';
 import {assertPinUndisputed, isFunded, startHold} from './holds';
-import {hashPin} from './pin-hash';
+import {pinHashOf} from './pin-hash';
 import {checkRecoveryCode, issuerOf, newRecoveryCode} from './recovery-codes';
 import {inSingleFile} from './single-file';
 
@@ -24,7 +24,7 @@ export async function setFirstPin(ctx: Context, caller: Caller, pin: string): Pr
   const {userId} = caller;
   if (await readPin(ctx.db, userId)) throw new Problem('pin_already_set');
   assertStrong(pin);
-  const pinHash = await inSingleFile(userId, () => hashPin(ctx, pin));
+  const pinHash = await inSingleFile(userId, () => pinHashOf(ctx, pin));
   const {recoveryCode, recoveryHash} = newRecoveryCode();
 
   await inTransaction(ctx.db, async tx => {
@@ -53,7 +53,7 @@ export async function changePin(
   newPin: string,
 ): Promise<void> {
   assertStrong(newPin);
-  const pinHash = await inSingleFile(caller.userId, () => hashPin(ctx, newPin));
+  const pinHash = await inSingleFile(caller.userId, () => pinHashOf(ctx, newPin));
   await withPin(ctx, caller, pin, async (tx, session) => {
     await tx.updateTable('pins').set({pinHash}).where('userId', '=', caller.userId).execute();
     await notifyOtherDevices(ctx, tx, session, 'pin_changed');
@@ -82,7 +82,7 @@ export async function resetPin(
   const {userId, sessionId} = caller;
   assertStrong(pin);
   await checkRecoveryCode(ctx, caller, typedCode);
-  const pinHash = await inSingleFile(userId, () => hashPin(ctx, pin));
+  const pinHash = await inSingleFile(userId, () => pinHashOf(ctx, pin));
   const {recoveryCode, recoveryHash} = newRecoveryCode();
 
   await inTransaction(ctx.db, async tx => {

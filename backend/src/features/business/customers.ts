@@ -6,7 +6,7 @@ import {
   type Business,
   type Customer,
   type CustomerFields,
-  type CustomerQuery,
+  type CustomerListing,
   type CustomerRequest,
   type Page,
 } from '@amps/core';
@@ -24,7 +24,7 @@ import type {CustomerRow} from './tables';
 const SORT_NAME_LENGTH = 20;
 const positionSchema = z.tuple([z.string(), idSchema]);
 
-function toCustomer({sortName, searchText, createdAt, ...row}: CustomerRow): Customer {
+function customerOf({sortName, searchText, createdAt, ...row}: CustomerRow): Customer {
   return {...row, createdAt: createdAt.toISOString()};
 }
 
@@ -69,7 +69,7 @@ export async function findCustomer(
     .selectAll()
     .where(where => where.and({...by, businessId: business.id}))
     .executeTakeFirst();
-  return row && toCustomer(row);
+  return row && customerOf(row);
 }
 
 export async function createCustomer(
@@ -88,7 +88,7 @@ export async function createCustomer(
     createdAt: ctx.clock.now(),
   };
   await tx.insertInto('customers').values(row).execute();
-  return toCustomer(row);
+  return customerOf(row);
 }
 
 /**
@@ -110,7 +110,7 @@ export async function customerNamed(
       .where('sortName', '=', sortNameOf(name))
       .execute();
     const [only, another] = alike.filter(row => foldText(row.name) === foldText(name));
-    if (only && !another) return toCustomer(only);
+    if (only && !another) return customerOf(only);
   }
   return createCustomer(ctx, tx, business, request);
 }
@@ -128,7 +128,7 @@ export async function editCustomer(
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow(notFound);
-  return toCustomer(row);
+  return customerOf(row);
 }
 
 export async function deleteCustomer(tx: Tx, business: Business, id: string): Promise<void> {
@@ -148,7 +148,7 @@ export async function deleteCustomer(tx: Tx, business: Business, id: string): Pr
 export async function listCustomers(
   ctx: Context,
   business: Business,
-  {q, cursor, limit}: CustomerQuery,
+  {q, cursor, limit}: CustomerListing,
 ): Promise<Page<Customer>> {
   const last = readCursor(cursor, positionSchema);
   let query = ctx.db.selectFrom('customers').selectAll().where('businessId', '=', business.id);
@@ -159,5 +159,5 @@ export async function listCustomers(
     .orderBy('id')
     .limit(limit + 1)
     .execute();
-  return pageOf(rows, limit, row => [row.sortName, row.id], toCustomer);
+  return pageOf(rows, limit, row => [row.sortName, row.id], customerOf);
 }

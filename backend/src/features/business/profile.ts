@@ -15,7 +15,7 @@ import {changeBooks, lockBooks} from './books';
 import {toBusiness} from './lookups';
 import {readContactPhone} from './phones';
 
-export async function createBusiness(
+export async function openBusiness(
   ctx: Context,
   ownerId: string,
   request: BusinessRequest,

@@ -2,7 +2,7 @@ import {
   businessRequestSchema,
   businessSchema,
   customerFieldsSchema,
-  customerQuerySchema,
+  customerListingSchema,
   customerRequestSchema,
   customerSchema,
   doneSchema,
@@ -24,13 +24,7 @@ import {
   listCustomers,
 } from './customers';
 import {requireBusiness} from './lookups';
-import {
-  createBusiness,
-  editBusiness,
-  readPayoutAccount,
-  setLogo,
-  setPayoutAccount,
-} from './profile';
+import {openBusiness, editBusiness, readPayoutAccount, setLogo, setPayoutAccount} from './profile';
 
 export function profileRoutes(api: Api, ctx: Context): void {
   const response = {200: businessSchema};
@@ -40,7 +34,7 @@ export function profileRoutes(api: Api, ctx: Context): void {
   api.post(
     '/business',
     {schema: {summary: 'Create the business', body: businessRequestSchema, response}},
-    ({caller, body}) => createBusiness(ctx, caller.userId, body),
+    ({caller, body}) => openBusiness(ctx, caller.userId, body),
   );
   api.put(
     '/business',
@@ -74,7 +68,7 @@ export function customerRoutes(api: Api, ctx: Context): void {
     {
       schema: {
         summary: 'Customers by name',
-        querystring: customerQuerySchema,
+        querystring: customerListingSchema,
         response: {200: pageSchema(customerSchema)},
       },
     },

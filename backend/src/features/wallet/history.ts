@@ -12,7 +12,7 @@ import {
 } from '@amps/core';
 import {sql, type SelectQueryBuilder} from 'kysely';
 import {z} from 'zod';
-import {toTransaction, TYPE_OF_ACTION, type Payment} from '../../ledger';
+import {transactionSeenBy, TYPE_OF_ACTION, type Payment} from '../../ledger';
 import {endOfDay, startOfDay} from '../../platform/calendar';
 import type {Context} from '../../platform/context';
 import type {Db, Tables} from '../../platform/database';
@@ -103,7 +103,7 @@ export async function readHistory(
     rows,
     query.limit,
     row => [row.createdAt, row.id],
-    row => toTransaction(ctx, row, userId),
+    row => transactionSeenBy(ctx, row, userId),
   );
 }
 

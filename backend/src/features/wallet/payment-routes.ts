@@ -13,7 +13,7 @@ import {
   outcomeOf,
   paymentOrThrow,
   submitPayment,
-  toTransaction,
+  transactionSeenBy,
   type PaymentOrder,
 } from '../../ledger';
 import type {Context} from '../../platform/context';
@@ -59,7 +59,7 @@ export function paymentRoutes(api: Api, ctx: Context): void {
     async ({caller, params}) => {
       const record = await findKey(ctx.db, caller.userId, params.key);
       if (!record) throw notFound();
-      return toTransaction(ctx, paymentOrThrow(outcomeOf(record)), caller.userId);
+      return transactionSeenBy(ctx, paymentOrThrow(outcomeOf(record)), caller.userId);
     },
   );
 
@@ -74,7 +74,7 @@ export function paymentRoutes(api: Api, ctx: Context): void {
     },
     async ({caller, params}) => {
       const payment = await cancelKey(ctx, caller.userId, params.key);
-      return payment ? toTransaction(ctx, payment, caller.userId) : {cancelled: true as const};
+      return payment ? transactionSeenBy(ctx, payment, caller.userId) : {cancelled: true as const};
     },
   );
 }

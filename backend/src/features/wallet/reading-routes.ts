@@ -11,7 +11,7 @@ import {
   walletSchema,
 } from '@amps/core';
 import {z} from 'zod';
-import {toTransaction} from '../../ledger';
+import {transactionSeenBy} from '../../ledger';
 import type {Context} from '../../platform/context';
 import {languageOfBrowser, sendCsv, sendPage, type Api} from '../../platform/http';
 import {notFound} from '../../platform/problem';
@@ -80,7 +80,7 @@ export function readingRoutes(api: Api, ctx: Context): void {
     async ({caller, params}) => {
       const payment = await findOwnPayment(ctx.db, caller.userId, 'id', params.id);
       if (!payment) throw notFound();
-      return toTransaction(ctx, payment, caller.userId);
+      return transactionSeenBy(ctx, payment, caller.userId);
     },
   );
 

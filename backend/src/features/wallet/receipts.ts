@@ -6,7 +6,7 @@ import {
   type Language,
   type ReceiptCheck,
 } from '@amps/core';
-import {toTransaction, type Payment} from '../../ledger';
+import {transactionSeenBy, type Payment} from '../../ledger';
 import {formatInZone} from '../../platform/calendar';
 import type {Context} from '../../platform/context';
 import type {Db} from '../../platform/database';
@@ -39,7 +39,7 @@ export async function checkReceipt(
 ): Promise<ReceiptCheck> {
   const payment = await findOwnPayment(ctx.db, userId, 'reference', readReference(typed));
   if (!payment) return {verdict: 'not_yours', transaction: null};
-  const transaction = toTransaction(ctx, payment, userId);
+  const transaction = transactionSeenBy(ctx, payment, userId);
   if (transaction.direction === 'out') return {verdict: 'sent_by_you', transaction};
   return {verdict: payment.status === 'completed' ? 'received' : payment.status, transaction};
 }

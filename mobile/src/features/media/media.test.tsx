@@ -9,7 +9,7 @@ import {phone} from '../../../test/phone';
 import {PhotoField} from '.';
 import {sweepPhotos} from './data/photos';
 
-async function pickFromGallery() {
+async function chooseFromLibrary() {
   const onChange = jest.fn();
   render(
     <SafeAreaProvider>
@@ -30,7 +30,7 @@ beforeEach(() => {
 });
 
 it('hands the form a photo that is kept on the phone', async () => {
-  const onChange = await pickFromGallery();
+  const onChange = await chooseFromLibrary();
   await waitFor(() => expect(onChange).toHaveBeenCalledTimes(1));
   const [{id}] = onChange.mock.calls[0];
   expect([...phone.files.keys()].some(path => path.endsWith(id))).toBe(true);
@@ -42,7 +42,7 @@ const keptPhotos = () =>
 const queue = (id: string) => writeRow('someone', {id: 'item', payload: {photo: {id}}} as Row);
 
 it('deletes a photo that is replaced, and one that is left in a closed form', async () => {
-  const onChange = await pickFromGallery();
+  const onChange = await chooseFromLibrary();
   await waitFor(() => expect(onChange).toHaveBeenCalledTimes(1));
   phone.device.photos = [Buffer.from('a better photo')];
   fireEvent.press(screen.getByRole('button', {name: 'Add photo'}));
@@ -67,7 +67,7 @@ it('explains a denied permission, and offers the settings', async () => {
     'openSettings',
   );
   phone.device.denied.add('photos');
-  const onChange = await pickFromGallery();
+  const onChange = await chooseFromLibrary();
 
   await screen.findByText('Allow access to your photos');
   fireEvent.press(screen.getByText('Open settings'));

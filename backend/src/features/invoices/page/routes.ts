@@ -14,7 +14,7 @@ import formBody from '@fastify/formbody';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
-import {toTransaction} from '../../../ledger';
+import {transactionSeenBy} from '../../../ledger';
 import {formatInZone} from '../../../platform/calendar';
 import {after} from '../../../platform/clock';
 import type {Context} from '../../../platform/context';
@@ -116,7 +116,7 @@ async function showAttempt(
     const time = formatInZone(payment.createdAt, business.timeZone, 'YYYY-MM-DD HH:mm [UTC]Z');
     return sendPage(
       reply,
-      receiptHtml({...view, receipt: toTransaction(ctx, payment, business.ownerId), time}),
+      receiptHtml({...view, receipt: transactionSeenBy(ctx, payment, business.ownerId), time}),
     );
   }
   const late = after(attempt.createdAt, APPROVAL_WAIT) <= ctx.clock.now();

@@ -11,7 +11,7 @@ import {cacheBusiness} from '../../data/business';
 import {IdentityFields} from '../components/IdentityFields';
 import {useBusinessForm} from '../useBusinessForm';
 
-async function createBusiness(request: BusinessRequest): Promise<Business> {
+async function openBusiness(request: BusinessRequest): Promise<Business> {
   try {
     return await api.post<Business>('/business', request);
   } catch (error) {
@@ -27,7 +27,7 @@ export function NewBusinessScreen({navigation}: ScreenProps<'CreateBusiness'>): 
   const form = useBusinessForm(null);
   const leave = useLeaveGuard(form.formState.isDirty);
   const create = useMutation({
-    mutationFn: createBusiness,
+    mutationFn: openBusiness,
     onSuccess: business => {
       cacheBusiness(business);
       leave(() => navigation.goBack());

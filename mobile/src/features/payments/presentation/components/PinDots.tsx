@@ -1,4 +1,4 @@
-import {PIN_LENGTH} from '@amps/core';
+import {PIN_DIGITS} from '@amps/core';
 import {useEffect, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated, {
@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-const PLACES = Array.from({length: PIN_LENGTH}, (_, place) => place);
+const PLACES = Array.from({length: PIN_DIGITS}, (_, place) => place);
 const SWINGS = [-10, 10, -6, 6, 0];
 
 interface PinDotsProps {

@@ -1,4 +1,4 @@
-import {cleanTyped, PIN_LENGTH} from '@amps/core';
+import {cleanTyped, PIN_DIGITS} from '@amps/core';
 import {Text} from '@components/ui';
 import {useColors} from '@theme';
 import {useState, type ReactElement} from 'react';
@@ -36,8 +36,8 @@ export function PinPad({
   function change(text: string): void {
     if (busy) return;
     const next = cleanTyped(text).replace(/\D/g, '');
-    setDigits(next.length < PIN_LENGTH ? next : '');
-    if (next.length !== PIN_LENGTH) return;
+    setDigits(next.length < PIN_DIGITS ? next : '');
+    if (next.length !== PIN_DIGITS) return;
     setTries(tries + 1);
     onComplete(next);
   }
@@ -59,7 +59,7 @@ export function PinPad({
           <PinDots filled={digits.length} refusedTry={error ? tries : 0} />
         )}
         <HiddenInput
-          aria-label={t('pin.entered', {entered: digits.length, length: PIN_LENGTH})}
+          aria-label={t('pin.entered', {entered: digits.length, length: PIN_DIGITS})}
           value={digits}
           onChangeText={change}
           secureTextEntry
