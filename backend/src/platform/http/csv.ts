@@ -2,6 +2,7 @@ import {amountToDecimal} from '@amps/core';
 import {stringify, type Options} from 'csv-stringify/sync';
 import type {FastifyReply} from 'fastify';
 import {Readable} from 'node:stream';
+import pLimit from 'p-limit';
 
 /** A number is an amount in minor units, which opens as a number. Text opens as text. */
 export type CsvCell = string | number | null;
@@ -9,11 +10,14 @@ export type CsvCell = string | number | null;
 export interface CsvFile {
   fileName: string;
   currency: string;
-  pages: AsyncIterable<CsvCell[][]>;
+  pages: AsyncIterator<CsvCell[][]>;
 }
 
 // A spreadsheet would read these as numbers, and lose a phone number's zero or a code's last digits.
 const MISREAD_AS_NUMBER = /^(?:0\d+|\d+e[+-]?\d+|\d{16,})$/i;
+
+// Exports take turns, so that they never hold every connection, or the event loop for long.
+const inTurn = pLimit(2);
 
 async function* textOf({currency, pages}: CsvFile): AsyncGenerator<string> {
   const options: Options = {
@@ -26,10 +30,10 @@ async function* textOf({currency, pages}: CsvFile): AsyncGenerator<string> {
       string: text => (MISREAD_AS_NUMBER.test(text) ? `'${text}` : text),
     },
   };
-  let bom = true;
-  for await (const rows of pages) {
-    yield stringify(rows, {...options, bom});
-    bom = false;
+  for (let bom = true; ; bom = false) {
+    const page = await inTurn(() => pages.next());
+    if (page.done) return;
+    yield stringify(page.value, {...options, bom});
   }
 }
 
