@@ -13,9 +13,15 @@ function WebView({ref, ...props}: {ref?: Ref<object>}) {
 
 export const webView = {WebView};
 
-export function DatePicker(props: object) {
+function DatePicker(props: object) {
   return <View testID="native-date-picker" {...props} />;
 }
+
+export const datePicker = {
+  __esModule: true,
+  default: DatePicker,
+  DateTimePickerAndroid: {open: jest.fn()},
+};
 
 const sized = (height: number) => () => ({x: 0, y: 0, width: 360, height});
 

@@ -23,7 +23,7 @@ jest.mock('@react-native-clipboard/clipboard', () => mockDevice.clipboard);
 jest.mock('expo-print', () => mockDevice.print);
 
 jest.mock('react-native-webview', () => require('../fakes/views').webView);
-jest.mock('@react-native-community/datetimepicker', () => require('../fakes/views').DatePicker);
+jest.mock('@react-native-community/datetimepicker', () => require('../fakes/views').datePicker);
 jest.mock('react-native-safe-area-context', () => ({
   __esModule: true,
   ...require('react-native-safe-area-context/jest/mock').default,

@@ -1,4 +1,6 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {DatePicker} from './DatePicker';
 import {WebPage} from './WebPage';
 
@@ -31,6 +33,21 @@ describe('DatePicker', () => {
     fireEvent.press(screen.getByLabelText('Due date'));
     const picked = new Date(2027, 0, 31, hour, 30);
     fireEvent(screen.getByTestId('native-date-picker'), 'valueChange', {}, picked);
+    expect(onChange).toHaveBeenCalledWith('2027-01-31');
+  });
+
+  it("opens Android's dialog once, whatever renders while she is choosing", () => {
+    const android = jest.replaceProperty(Platform, 'OS', 'android');
+    const onChange = jest.fn();
+    const field = () => <DatePicker label="Due date" value="2027-01-15" onChange={onChange} />;
+    render(field());
+    fireEvent.press(screen.getByLabelText('Due date'));
+    screen.rerender(field());
+    android.restore();
+
+    const {calls} = jest.mocked(DateTimePickerAndroid.open).mock;
+    expect(calls).toHaveLength(1);
+    act(() => calls[0]![0].onValueChange!({} as never, new Date(2027, 0, 31)));
     expect(onChange).toHaveBeenCalledWith('2027-01-31');
   });
 });

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,6 +12,22 @@ export function DatePicker(props: DatePickerProps): ReactElement {
   const [open, setOpen] = useState(false);
   const date = value ? dayToDate(value) : new Date();
   const shown = value ? moment(date).locale(language).format('LL') : placeholder;
+  const picker = {
+    mode: 'date' as const,
+    value: date,
+    minimumDate: min ? moment(dayToDate(min)).startOf('day').toDate() : undefined,
+    maximumDate: max ? moment(dayToDate(max)).endOf('day').toDate() : undefined,
+    onValueChange(_event: unknown, picked: Date): void {
+      setOpen(false);
+      onChange(dateToDay(picked));
+    },
+  };
+
+  function press(): void {
+    // As a component, Android's dialog would jump back to `value` at every render.
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
+    else setOpen(!open);
+  }
 
   return (
     <View>
@@ -21,25 +37,11 @@ export function DatePicker(props: DatePickerProps): ReactElement {
         accessibilityLabel={label}
         accessibilityValue={{text: shown}}
         accessibilityState={{expanded: open}}
-        onPress={() => setOpen(!open)}
+        onPress={press}
         className="min-h-14 justify-center rounded-control border border-muted/50 bg-card px-4 active:bg-sunken">
         <Text className={`font-sans text-base ${value ? 'text-ink' : 'text-muted'}`}>{shown}</Text>
       </Pressable>
-      {open && (
-        <DateTimePicker
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          locale={language}
-          value={date}
-          minimumDate={min ? moment(dayToDate(min)).startOf('day').toDate() : undefined}
-          maximumDate={max ? moment(dayToDate(max)).endOf('day').toDate() : undefined}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_, picked) => {
-            setOpen(false);
-            onChange(dateToDay(picked));
-          }}
-        />
-      )}
+      {open && <DateTimePicker {...picker} display="inline" locale={language} />}
     </View>
   );
 }
