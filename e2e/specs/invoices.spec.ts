@@ -118,6 +118,18 @@ test('the payment page opens inside the app', async ({newUser}) => {
   await expect(button(page, 'Edit')).toBeHidden();
 });
 
+test('a draft can be voided', async ({newUser}) => {
+  const owner = await newUser({country: 'GH'});
+  const {page} = owner;
+  await (await openShop(owner)).draft();
+  await openInvoice(page);
+  await button(page, 'Void invoice').click();
+  await page.getByRole('dialog').getByRole('button', {name: 'Void invoice'}).click();
+  await expect(statusOf(page)).toHaveText('Void');
+  await expect(button(page, 'Edit')).toBeHidden();
+  await checkScreen(page, 'invoice-void-draft');
+});
+
 test('check 10: a paid invoice cannot be voided or edited', async ({newUser}) => {
   const owner = await newUser({country: 'GH'});
   const {page} = owner;

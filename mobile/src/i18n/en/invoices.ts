@@ -57,7 +57,7 @@ export const invoices = {
     void: 'Void invoice',
     keep: 'Keep it open',
     voidAsk: 'Void this invoice?',
-    voidEffect: 'It keeps its number and can no longer be paid. This cannot be undone.',
+    voidEffect: 'It stays in your list and can no longer be paid. This cannot be undone.',
     willRefund: 'A mobile money payment is under way. If it arrives, it will be refunded.',
     delete: 'Delete draft',
     deleteAsk: 'Delete this draft?',

@@ -66,7 +66,7 @@ export const invoices: typeof english = {
     void: 'Annuler la facture',
     keep: 'Garder la facture',
     voidAsk: 'Annuler cette facture ?',
-    voidEffect: 'Elle garde son numéro et ne peut plus être payée. C’est définitif.',
+    voidEffect: 'Elle reste dans votre liste et ne peut plus être payée. C’est définitif.',
     willRefund: 'Un paiement mobile money est en cours. S’il arrive, il sera remboursé.',
     delete: 'Supprimer le brouillon',
     deleteAsk: 'Supprimer ce brouillon ?',

@@ -64,7 +64,7 @@ export const invoices: typeof english = {
     void: 'Batilisha ankara',
     keep: 'Iache ilivyo',
     voidAsk: 'Ubatilishe ankara hii?',
-    voidEffect: 'Itabaki na namba yake na haitaweza kulipwa tena. Haiwezi kutenduliwa.',
+    voidEffect: 'Itabaki kwenye orodha yako na haitaweza kulipwa tena. Haiwezi kutenduliwa.',
     willRefund: 'Kuna malipo ya pesa kwa simu yanayoendelea. Yakifika, yatarudishwa.',
     delete: 'Futa rasimu',
     deleteAsk: 'Ufute rasimu hii?',

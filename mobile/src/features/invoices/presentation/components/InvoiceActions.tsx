@@ -109,7 +109,7 @@ export function InvoiceActions({
           onPress={() => close('markPaid', 'mark-paid')}
         />
       )}
-      {open && (
+      {stored && !invoiceRefusal(invoice, 'void') && (
         <Button
           variant="danger"
           label={t('actions.void')}
