@@ -311,6 +311,21 @@ test('a forgotten PIN is replaced, with a new recovery code and a hold', async (
   );
 });
 
+test('a notice waits until the payment on screen is done', async ({
+  newUser,
+  newAccount,
+  newPage,
+}) => {
+  const {page, phone} = await newUser({pin: true, balanceMinor: 10_000});
+  await reviewTransfer(page, await newAccount({name: 'Kofi Boateng'}), '25');
+  const told = page.waitForResponse('**/me/notices*');
+  await signIn(await newPage(PHONE), phone);
+  await told;
+  await approve(page);
+  await expect(sheet(page)).toContainText('Chrome, Android signed in to your account');
+  await expectReceipt(page, 'Kofi Boateng');
+});
+
 test("an older phone is told of a thief's first PIN, and undoes it", async ({newUser, newPage}) => {
   const ama = await newUser({balanceMinor: 10_000});
   const thief = await newPage(PHONE);

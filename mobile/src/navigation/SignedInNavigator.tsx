@@ -5,6 +5,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, type ComponentType, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {FEATURES, TAB_FEATURES} from './features';
+import {keepCallOnTop} from './keepCallOnTop';
 import {TabBar} from './TabBar';
 
 const Stack = createNativeStackNavigator();
@@ -42,7 +43,7 @@ export function SignedInNavigator(): ReactElement {
   useEffect(() => keepSocketConnected(), []);
   return (
     <>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator UNSTABLE_router={keepCallOnTop} screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {SCREENS.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

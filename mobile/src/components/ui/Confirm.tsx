@@ -5,6 +5,7 @@ import {ScrollView, useWindowDimensions, View} from 'react-native';
 import Dialog from 'react-native-dialog';
 import {create} from 'zustand';
 import {Button} from './Button';
+import {useModalQueue, useModalsPaused} from './modals';
 import {Text} from './Text';
 
 interface Question {
@@ -33,7 +34,9 @@ export function ConfirmHost(): ReactElement | null {
   const colors = useColors();
   const {height} = useWindowDimensions();
   const question = useOpenQuestion(state => state.question);
-  if (!question) return null;
+  const paused = useModalsPaused();
+  useModalQueue(question !== undefined);
+  if (!question || paused) return null;
   return (
     <Dialog.Container
       visible

@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector, GestureHandlerRootView} from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from './IconButton';
+import {useModalQueue, useModalsPaused} from './modals';
 import {Text} from './Text';
 
 const PULL_TO_CLOSE = 48;
@@ -32,6 +33,10 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
+  const paused = useModalsPaused();
+  // It keeps its place until it has slid away.
+  const [onScreen, setOnScreen] = useState(false);
+  useModalQueue(visible || onScreen);
   const dismiss = dismissable ? onClose : () => undefined;
   const pullDown = Gesture.Pan()
     .runOnJS(true)
@@ -40,11 +45,15 @@ export function Sheet({
     .onStart(() => dismiss());
   return (
     <Modal
-      isVisible={visible}
+      isVisible={visible && !paused}
       aria-label={title}
       onBackdropPress={dismiss}
       onBackButtonPress={dismiss}
-      onModalHide={() => onHidden?.()}
+      onModalWillShow={() => setOnScreen(true)}
+      onModalHide={() => {
+        setOnScreen(false);
+        if (!visible) onHidden?.();
+      }}
       animationInTiming={200}
       animationOutTiming={150}
       backdropOpacity={0.55}

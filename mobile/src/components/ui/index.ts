@@ -8,6 +8,7 @@ export {Icon, IconDisc, type IconType} from './Icon';
 export {IconButton} from './IconButton';
 export {LargeFigure} from './LargeFigure';
 export {LargeMoney, Money, useMoneyText} from './Money';
+export {useModalQueue, useModalsPaused, usePauseModals} from './modals';
 export {ErrorNotice, Notice} from './Notice';
 export {QueryList} from './QueryList';
 export {DetailRow, LedgerRow, ListRow, SwitchRow} from './Rows';

@@ -1,4 +1,4 @@
-import {Button, ErrorNotice, Screen} from '@components/ui';
+import {Button, ErrorNotice, Screen, usePauseModals} from '@components/ui';
 import type {ScreenProps} from '@navigation/routes';
 import {useIsFocused} from '@react-navigation/native';
 import {useOnline} from '@services/connectivity';
@@ -17,6 +17,7 @@ function OneCall({route, navigation}: ScreenProps<'Call'>): ReactElement {
   const {call, gone} = live;
   const online = useOnline();
   const focused = useIsFocused();
+  usePauseModals(focused);
 
   useEffect(() => {
     if (gone && focused) navigation.goBack();

@@ -1,4 +1,4 @@
-import {Button, IconButton, Text} from '@components/ui';
+import {Button, IconButton, Text, useModalQueue, useModalsPaused} from '@components/ui';
 import {useColors} from '@theme';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -29,10 +29,12 @@ export function PhotoViewer({source, previewUri, label, onClose}: PhotoViewerPro
   const [room, setRoom] = useState({width: 0, height: 0});
   const scale = zoomed ? ZOOM : 1;
   const shown = uri ?? previewUri;
+  const paused = useModalsPaused();
+  useModalQueue(true);
 
   return (
     <Modal
-      visible
+      visible={!paused}
       aria-label={label}
       animationType="fade"
       statusBarTranslucent

@@ -1,6 +1,6 @@
 import type {ProblemDocument, Transaction} from '@amps/core';
 import {ApiError, errorText} from '@api';
-import {Button, Notice, Sheet} from '@components/ui';
+import {Button, Notice, Sheet, useModalsPaused} from '@components/ui';
 import {useOnline} from '@services/connectivity';
 import {focusManager} from '@tanstack/react-query';
 import {
@@ -48,7 +48,8 @@ export function IntentSheet(props: IntentSheetProps): ReactElement {
   const status = useSecurityStatus().data;
   // The system may close an app that is in the background, with an outcome that she never saw.
   const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isSeen = visible && isInFront;
+  const paused = useModalsPaused();
+  const isSeen = visible && isInFront && !paused;
   const flow = usePaymentFlow(intent, isSeen);
   const {progress, error} = flow;
 

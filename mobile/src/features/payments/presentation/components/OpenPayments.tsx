@@ -1,4 +1,4 @@
-import {IconDisc, ListRow, StatusPill} from '@components/ui';
+import {IconDisc, ListRow, StatusPill, useModalQueue} from '@components/ui';
 import {useAppNavigation} from '@navigation/routes';
 import type {ReactElement} from 'react';
 import {create} from 'zustand';
@@ -26,12 +26,13 @@ const hide = (): void => useResumed.setState({visible: false});
 export function ResumedPaymentSheet(): ReactElement | null {
   const navigation = useAppNavigation();
   const {intent, visible, serial} = useResumed();
+  const hasTurn = useModalQueue(visible);
   if (!intent) return null;
   return (
     <IntentSheet
       key={serial}
       intent={intent}
-      visible={visible}
+      visible={hasTurn}
       onClose={hide}
       onPaid={({id}) => {
         hide();

@@ -1,6 +1,6 @@
 import type {SecurityNotice} from '@amps/core';
 import {api, usePagedQuery, useSocketConnect, useSocketEvent} from '@api';
-import {Button, Notice, Sheet} from '@components/ui';
+import {Button, Notice, Sheet, useModalQueue} from '@components/ui';
 import {useAppNavigation} from '@navigation/routes';
 import {formatDateTime} from '@utils/dates';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -15,6 +15,7 @@ export function SecurityNotices(): ReactElement | null {
   const query = usePagedQuery<SecurityNotice>({queryKey: ['notices'], path: '/me/notices'});
   const [answered, setAnswered] = useState<string[]>([]);
   const notices = query.items.filter(({id}) => !answered.includes(id));
+  const hasTurn = useModalQueue(notices.length > 0);
 
   useSocketConnect(() => void query.refetch());
   useSocketEvent('security:notice', () => {
@@ -34,7 +35,7 @@ export function SecurityNotices(): ReactElement | null {
     navigation.navigate('Devices');
   }
 
-  if (notices.length === 0) return null;
+  if (!hasTurn) return null;
   return (
     <Sheet
       visible
