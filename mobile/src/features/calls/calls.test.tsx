@@ -1,10 +1,12 @@
 import type {Call, CallSync, RoomOrders, RoomReport} from '@amps/core';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {launchApp, navigation} from '../../../test/app';
+import {BackHandler} from 'react-native';
+import {launchApp} from '../../../test/app';
 import {injectedScripts} from '../../../test/fakes/views';
 import {phone} from '../../../test/phone';
 import {startSandbox, type Account, type Sandbox} from '../../../test/sandbox';
 
+const listenForBack = jest.spyOn(BackHandler, 'addEventListener');
 let sandbox: Sandbox;
 let people = 0;
 let me: Account;
@@ -90,8 +92,9 @@ it('keeps the call going when the camera is denied', async () => {
   expect((await peerSees()).call.state).toBe('active');
 });
 
-it('declines when the user goes back', async () => {
-  act(() => navigation().popToTop());
+it("declines at the phone's Back button", async () => {
+  const newestFirst = [...listenForBack.mock.calls].reverse();
+  act(() => void newestFirst.some(([, handles]) => handles({} as never)));
   await becomes('declined');
   expect(phone.device.audio.ringing).toBe(false);
 });
