@@ -41,7 +41,7 @@ export const account = {
 const openMissing = prepare(`
   insert into accounts (name, kind, user_id, currency)
   select * from unnest($1::text[], $2::text[], $3::uuid[], $4::text[]) as wanted (name, kind, user_id, currency)
-  where user_id is null or exists (select from users where id = user_id)
+  where user_id is null or (select true from users where id = user_id)
   order by name
   on conflict (name) do nothing`);
 

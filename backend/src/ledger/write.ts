@@ -45,9 +45,10 @@ const writeAll = prepare(`
     select *, $1::timestamptz from unnest(
       $21::bigint[], $22::bigint[], $23::uuid[], $24::integer[], $25::bigint[], $26::bigint[])
   )
-  update accounts set balance_minor = changed.balance_minor, entry_count = changed.entry_count
-  from unnest($27::bigint[], $28::bigint[], $29::bigint[]) as changed (id, balance_minor, entry_count)
-  where accounts.id = changed.id`);
+  update accounts set
+    balance_minor = ($28::bigint[])[array_position($27::bigint[], id)],
+    entry_count = ($29::bigint[])[array_position($27::bigint[], id)]
+  where id = any($27::bigint[])`);
 
 /** The only statement that changes a balance. */
 export async function writeBooks(

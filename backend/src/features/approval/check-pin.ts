@@ -15,7 +15,8 @@ const LOCKOUT = 30 * MINUTE;
 const pinChanged = (): Problem => new Problem('busy', {detail: 'The PIN has just changed'});
 
 const findGuessed = prepare<{pinHash: string | null; lockedUntil: Date | null; proven: boolean}>(`
-  select pin_hash, locked_until, proven from sessions left join pins using (user_id)
+  select pin_hash, locked_until, proven from sessions
+  left join lateral (select * from pins where user_id = sessions.user_id limit 1) as pin on true
   where id = $1 and ended_at is null`);
 
 const lockPin = prepare<Pick<PinRow, 'pinHash' | 'lockedUntil' | 'strikes'>>(`

@@ -21,7 +21,7 @@ const claimPayments = prepare<ClaimedPayment>(`
       order by payment_id limit ${MAX_CARDS_AT_ONCE} for update skip locked))
     returning payment_id)
   select id, sender_id, recipient_id, action, amount_minor, currency, note, status, related_id
-  from claimed join payments on id = payment_id
+  from payments where id = any(array(select payment_id from claimed))
   order by id`);
 
 function cardOf(payment: ClaimedPayment): Draft {

@@ -12,20 +12,21 @@ export function unreadCountSql(
 ): string {
   return `(select count(*) from messages
     where conversation_id = conversations.id and seq > ${readSeq} and not silent
-      and sender_id <> ${half}_id and ${half}_id <> all(hidden_from))`;
+      and sender_id <> conversations.${half}_id and conversations.${half}_id <> all(hidden_from))`;
 }
 
 const raised = (half: 'low' | 'high'): string => `
-  ${half}_delivered = marks.${half}_delivered,
-  ${half}_read = marks.${half}_read,
-  ${half}_unread = case when marks.${half}_read = conversations.${half}_read then ${half}_unread
-    else ${unreadCountSql(half, `marks.${half}_read`)} end`;
+  ${half}_delivered = excluded.${half}_delivered,
+  ${half}_read = excluded.${half}_read,
+  ${half}_unread = case when excluded.${half}_read = conversations.${half}_read
+    then conversations.${half}_unread else ${unreadCountSql(half, `excluded.${half}_read`)} end`;
 
+// The rows exist, and are locked. Unlike an update's join, a conflict is always found by its key.
 const writeMarks = prepare(`
-  update conversations set ${raised('low')}, ${raised('high')}
-  from unnest($1::uuid[], $2::integer[], $3::integer[], $4::integer[], $5::integer[])
-    as marks (id, low_delivered, high_delivered, low_read, high_read)
-  where conversations.id = marks.id`);
+  insert into conversations (id, low_id, high_id, low_delivered, high_delivered, low_read, high_read)
+  select * from unnest(
+    $1::uuid[], $2::uuid[], $3::uuid[], $4::integer[], $5::integer[], $6::integer[], $7::integer[])
+  on conflict (id) do update set ${raised('low')}, ${raised('high')}`);
 
 /** Returns, for each report, whether its sender is a member. */
 async function raiseMarks(ctx: Context, tx: Tx, reports: MessageStatusEvent[]): Promise<boolean[]> {
@@ -59,7 +60,8 @@ async function raiseMarks(ctx: Context, tx: Tx, reports: MessageStatusEvent[]): 
   if (changed.size > 0) {
     await writeMarks(
       tx,
-      ...columnsOf([...changed], ['id', 'lowDelivered', 'highDelivered', 'lowRead', 'highRead']),
+      ...columnsOf([...changed], ['id', 'lowId', 'highId']),
+      ...columnsOf([...changed], ['lowDelivered', 'highDelivered', 'lowRead', 'highRead']),
     );
   }
   return accepted;

@@ -18,8 +18,10 @@ interface Sending {
 }
 
 const readEarlier = prepare<MessageRow>(`
-  select messages.* from unnest($1::uuid[], $2::uuid[]) as asked (sender_id, client_id)
-  join messages using (sender_id, client_id) where kind in ('text', 'image')`);
+  select found.* from unnest($1::uuid[], $2::uuid[]) as asked (sender_id, client_id), lateral (
+    select * from messages
+    where sender_id = asked.sender_id and client_id = asked.client_id and kind in ('text', 'image') limit 1
+  ) as found`);
 
 const keyOf = (senderId: string, clientId: string): string => senderId + clientId;
 

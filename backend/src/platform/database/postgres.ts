@@ -4,7 +4,7 @@ import type {Logger} from 'pino';
 import {SECOND} from '../clock';
 import {Problem} from '../problem';
 import {typeParsers, type Engine} from './engine';
-import {statementNameOf} from './prepared';
+import {statementNames} from './prepared';
 
 const WAIT_FOR_CONNECTION = 10 * SECOND;
 
@@ -62,7 +62,7 @@ export function postgresEngine(pool: pg.Pool): Engine {
           const {stream} = client.connection;
           stream.cork();
           process.nextTick(() => stream.uncork());
-          const result = await client.query({text, values, name: statementNameOf(text)});
+          const result = await client.query({text, values, name: statementNames.get(text)});
           return {rows: result.rows ?? [], affected: result.rowCount ?? 0};
         },
         release: () => client.release(),

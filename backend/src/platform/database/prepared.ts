@@ -1,12 +1,9 @@
 import {CompiledQuery, type QueryExecutor} from 'kysely';
 import type {Db} from './transaction';
 
-const statementNames = new Map<string, string>();
+/** By the statement's text. */
+export const statementNames = new Map<string, string>();
 const pipelines = new WeakMap<Db, Promise<QueryExecutor>>();
-
-export function statementNameOf(text: string): string | undefined {
-  return statementNames.get(text);
-}
 
 /** Kysely holds a transaction's next statement back until the last is answered. This does not. */
 function pipelineOf(tx: Db): Promise<QueryExecutor> {
@@ -20,7 +17,10 @@ function pipelineOf(tx: Db): Promise<QueryExecutor> {
   return pipeline;
 }
 
-/** A statement on a hot path, parsed once for each connection. Call it at the top of a module. */
+/**
+ * A statement on a hot path, parsed once for each connection. Call it at the top of a module.
+ * Avoid plain joins: planned while a table is small, one reads all of it however it grows.
+ */
 export function prepare<Row>(text: string): (db: Db, ...parameters: unknown[]) => Promise<Row[]> {
   if (!statementNames.has(text)) statementNames.set(text, `amps_${statementNames.size}`);
   return async (db, ...parameters) => {
