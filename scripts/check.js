@@ -30,9 +30,10 @@ if (suite === 'full' && !process.env.TEST_DATABASE_URL) {
 }
 
 setUp();
-const failed = SUITES[suite].filter(([command, options]) => {
+for (const [command, options] of SUITES[suite]) {
   console.log(`\n> ${command}`);
-  return !run(command, options);
-});
-for (const [command] of failed) console.error(`Failed: ${command}`);
-process.exitCode = failed.length > 0 ? 1 : 0;
+  if (run(command, options)) continue;
+  // Stopping here leaves the failure at the end of the log, where no later check buries it.
+  console.error(`Failed: ${command}`);
+  process.exit(1);
+}
