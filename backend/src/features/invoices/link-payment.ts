@@ -16,6 +16,7 @@ import type {AttemptRow} from './tables';
 export const APPROVAL_WAIT = 10 * MINUTE;
 const UNPAID_TRIES_PER_PHONE = 5;
 const TRIES_PER_INVOICE = 20;
+const JOINED_FORMS_KEPT = 20;
 
 type Submission = Pick<AttemptRow, 'formKey' | 'phone' | 'totalMinor'>;
 
@@ -48,6 +49,16 @@ async function limitTries(
     throw new Problem('rate_limited');
 }
 
+/** The form is remembered, or sending it again after the wait would charge the phone anew. */
+async function joinAttempt(tx: Tx, attempt: AttemptRow, formKey: string): Promise<string> {
+  await tx
+    .updateTable('invoiceAttempts')
+    .set({joinedFormKeys: [...attempt.joinedFormKeys, formKey].slice(-JOINED_FORMS_KEPT)})
+    .where('id', '=', attempt.id)
+    .execute();
+  return attempt.id;
+}
+
 /** Returns the attempt's id. The same submission again returns the same attempt. */
 export function startAttempt(
   ctx: Context,
@@ -64,13 +75,15 @@ export function startAttempt(
       .selectAll()
       .where('invoiceId', '=', invoice.id)
       .execute();
-    const earlier = attempts.find(
-      attempt =>
-        attempt.phone === phone &&
-        (attempt.formKey === formKey ||
-          (attempt.pending && after(attempt.createdAt, APPROVAL_WAIT) > now)),
+    const ofPhone = attempts.filter(attempt => attempt.phone === phone);
+    const repeated = ofPhone.find(
+      attempt => attempt.formKey === formKey || attempt.joinedFormKeys.includes(formKey),
     );
-    if (earlier) return earlier.id;
+    if (repeated) return repeated.id;
+    const waiting = ofPhone.find(
+      ({pending, createdAt}) => pending && after(createdAt, APPROVAL_WAIT) > now,
+    );
+    if (waiting) return joinAttempt(tx, waiting, formKey);
 
     requireAllowed(invoice, 'pay');
     if (totalMinor !== invoice.totalMinor) throw new Problem('invoice_changed');
@@ -89,7 +102,14 @@ export function startAttempt(
     });
     await tx
       .insertInto('invoiceAttempts')
-      .values({...submission, id, invoiceId: invoice.id, pending: true, createdAt: now})
+      .values({
+        ...submission,
+        id,
+        invoiceId: invoice.id,
+        joinedFormKeys: [],
+        pending: true,
+        createdAt: now,
+      })
       .execute();
     await announce(books, [invoice]);
     return id;

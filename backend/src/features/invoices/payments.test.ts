@@ -10,6 +10,8 @@ import {
   openShop,
   payFromWallet,
 } from '../../../test/shop';
+import {MINUTE} from '../../platform/clock';
+import {APPROVAL_WAIT} from './link-payment';
 
 const server = useTestServer();
 const DECLINES = '+2348031230001';
@@ -162,6 +164,39 @@ describe('on the payment page', () => {
       text: expect.stringContaining('This invoice is paid'),
     });
     expect([await owner.balance(), (await incomeFrom(invoice)).length]).toEqual([3300, 1]);
+  });
+
+  test.each([
+    ['been paid', '0803 765 4321', MINUTE, 'The money has arrived'],
+    ['been declined', DECLINES, MINUTE, 'did not go through'],
+    ['waited too long', STAYS_PENDING, APPROVAL_WAIT, 'We are checking this payment'],
+  ])(
+    'a form that was shown a waiting payment leads to it again once it has %s',
+    async (_end, phone, wait, words) => {
+      const invoice = await (await openShop(server)).sent();
+      const [form, reloaded] = [await openPaymentPage(invoice), await openPaymentPage(invoice)];
+      const {url} = await form.submit(phone);
+      expect((await reloaded.submit(phone)).url).toBe(url);
+
+      await letProviderSettle(server);
+      await server.tick(wait);
+      for (const {submit} of [form, reloaded])
+        expect(await submit(phone)).toMatchObject({url, text: expect.stringContaining(words)});
+    },
+  );
+
+  test('a payment remembers its own form and the last twenty that were shown it', async () => {
+    const invoice = await (await openShop(server)).sent();
+    const phone = randomPhone();
+    const forms = await Promise.all(Array.from({length: 22}, () => openPaymentPage(invoice)));
+    const statusesOfAll = async () => {
+      const statuses = [];
+      for (const {submit} of forms) statuses.push((await submit(phone)).status);
+      return statuses;
+    };
+    expect(await statusesOfAll()).toEqual(Array(22).fill(200));
+    await letProviderSettle(server);
+    expect(await statusesOfAll()).toEqual([200, 409, ...Array(20).fill(200)]);
   });
 
   test('a mistyped number and a changed total are explained, and charge nothing', async () => {

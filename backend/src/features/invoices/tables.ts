@@ -37,6 +37,8 @@ export interface AttemptRow {
   invoiceId: string;
   /** Issued with the form, so that submitting it twice starts one payment. */
   formKey: string;
+  /** Other forms that were answered with this attempt while it waited. */
+  joinedFormKeys: string[];
   phone: string;
   totalMinor: number;
   pending: boolean;

@@ -11,6 +11,7 @@ import {assistant} from './10-assistant';
 import {knownDevices} from './11-known-devices';
 import {entriesOfPayment} from './12-entries-of-payment';
 import {bulkTotals} from './13-bulk-totals';
+import {joinedForms} from './14-joined-forms';
 
 /** Run in order of name. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, string> = {
   '11-known-devices': knownDevices,
   '12-entries-of-payment': entriesOfPayment,
   '13-bulk-totals': bulkTotals,
+  '14-joined-forms': joinedForms,
 };
