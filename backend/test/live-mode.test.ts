@@ -1,7 +1,6 @@
-import {once} from 'node:events';
-import {createServer, type AddressInfo} from 'node:net';
 import {describe, expect, it, onTestFinished, vi} from 'vitest';
 import {Client, PIN, randomPhone, TestServer} from '.';
+import {freePort} from './free-port';
 import {useLiveSettings} from './live';
 
 const {centre, secrets, senders} = await useLiveSettings();
@@ -92,10 +91,7 @@ describe('running live', () => {
   });
 
   it('serves metrics on their own port, and not on the public one', async () => {
-    const probe = createServer().listen(0, '127.0.0.1');
-    await once(probe, 'listening');
-    const {port} = probe.address() as AddressInfo;
-    await once(probe.close(), 'close');
+    const port = await freePort();
     const server = await live({AMPS_METRICS_PORT: String(port)});
 
     await server.anonymous.ok('GET', '/health');

@@ -1,6 +1,7 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
+import {freePort} from './free-port';
 
 const root = fileURLToPath(new URL('../../', import.meta.url));
 
@@ -28,7 +29,8 @@ export function runAmps(args: string[], settings: Settings = {}) {
 
 /** Starts the sandbox in a process of its own, on a free port. */
 export async function serveAmps(dataDir: string, settings: Settings = {}, flags: string[] = []) {
-  const args = ['serve', '--sandbox', '--port', '0', '--data', dataDir, ...flags];
+  const port = String(await freePort());
+  const args = ['serve', '--sandbox', '--port', port, '--data', dataDir, ...flags];
   const {child, output, ended} = spawnAmps(args, settings);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {

@@ -4,6 +4,7 @@ import {appendFileSync, existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSyn
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
+import {freePort} from '../../backend/test/free-port';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export const RESULTS = join(ROOT, 'e2e/test-results');
@@ -62,7 +63,7 @@ export async function startServer(name: string, env: Record<string, string>): Pr
     if (child.kill('SIGKILL')) await once(child, 'exit');
   }
 
-  const url = await launch('0');
+  const url = await launch(String(await freePort()));
   return {
     url,
     log: () => log,

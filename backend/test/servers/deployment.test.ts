@@ -1,7 +1,7 @@
 import {execFile, spawn, spawnSync, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {chmodSync, mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
-import {createServer, type AddressInfo, type Server} from 'node:net';
+import {createServer, type AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {pipeline} from 'node:stream';
@@ -12,6 +12,7 @@ import type {Socket} from 'socket.io-client';
 import {afterAll, beforeAll, describe, expect, it, vi} from 'vitest';
 import {Client, createPostgresDatabase, onPostgres, TestUser} from '..';
 import {joinChat} from '../chatting';
+import {freePort} from '../free-port';
 import {plainImage, postImage} from '../images';
 import {useLiveSettings} from '../live';
 import {blockWith} from './operations-page';
@@ -19,11 +20,6 @@ import {blockWith} from './operations-page';
 const CLIENT_ADDRESS = '127.0.0.2';
 const {mail} = await useLiveSettings();
 const hasNginx = spawnSync('nginx', ['-v']).status === 0;
-
-async function portOf(server: Server) {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return (server.address() as AddressInfo).port;
-}
 
 const untilHealthy = (server: {url: string}) =>
   vi.waitFor(() => new Client(server).ok('GET', '/health'), {timeout: 100_000, interval: 200});
@@ -100,17 +96,16 @@ describe.runIf(onPostgres && hasNginx)("the operations page's live deployment", 
   }
 
   beforeAll(async () => {
-    const probes = [createServer(), createServer(), createServer()];
-    const [proxyPort, ...ports] = (await Promise.all(probes.map(portOf))) as [number, ...number[]];
+    const [proxyPort, ...ports] = await Promise.all([freePort(), freePort(), freePort()]);
     // The test client speaks plain HTTP, so this adds TLS, and an address of its own.
     const tunnel = createServer(client => {
       const ca = readFileSync(inFolder('amps.crt'));
       const options = {ca, servername: 'amps.example', localAddress: CLIENT_ADDRESS};
       pipeline(client, connect({host: '127.0.0.1', port: proxyPort, ...options}), client, () => {});
     });
-    site.url = `http://127.0.0.1:${await portOf(tunnel)}`;
+    await once(tunnel.listen(0, '127.0.0.1'), 'listening');
+    site.url = `http://127.0.0.1:${(tunnel.address() as AddressInfo).port}`;
     undos.unshift(() => tunnel.close());
-    for (const probe of probes) await once(probe.close(), 'close');
     await startServers(ports);
     await startNginx(proxyPort, ports);
     await untilHealthy(site);

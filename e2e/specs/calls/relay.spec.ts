@@ -2,19 +2,12 @@ import {spawn} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
-import {connect as dial, createServer, type AddressInfo} from 'node:net';
+import {connect as dial} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {freePort} from '../../../backend/test/free-port';
 import {test as base, expect} from '../../harness';
 import {connect, expectSoundBothWays, media} from './steps';
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const {port} = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 const accepts = (port: number) =>
   new Promise<boolean>(resolve => {
